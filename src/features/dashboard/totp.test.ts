@@ -1,0 +1,33 @@
+import { computeTotp, getTotpStep } from './totp';
+
+const RFC_6238_SECRET = 'MTIzNDU2Nzg5MDEyMzQ1Njc4OTA=';
+
+describe('computeTotp', () => {
+  it.each([
+    [59, '287082'],
+    [1111111109, '081804'],
+    [1111111111, '050471'],
+    [1234567890, '005924'],
+    [2000000000, '279037'],
+    [20000000000, '353130'],
+  ])('matches the RFC 6238 vector at Unix time %d', (seconds, expectedCode) => {
+    const step = getTotpStep(seconds * 1000);
+
+    expect(computeTotp(RFC_6238_SECRET, step)).toBe(expectedCode);
+  });
+
+  it('treats secret bytes above 0x7f as bytes, not as UTF-8 text', () => {
+    const step = getTotpStep(59_000);
+
+    expect(computeTotp('gIaMkpiepKqwtrzCyM7U2uDm7PI=', step)).toBe('411577');
+  });
+});
+
+describe('getTotpStep', () => {
+  it.each([
+    [29_999, 0],
+    [30_000, 1],
+  ])('maps %d ms to step %d', (timeMs, expectedStep) => {
+    expect(getTotpStep(timeMs)).toBe(expectedStep);
+  });
+});

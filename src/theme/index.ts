@@ -1,0 +1,9 @@
+export { type ColorName, type Tone, tones } from './colors';
+export { minHeights, motion, radii, spacing } from './metrics';
+export {
+  fontAssets,
+  fontFamilies,
+  type TextVariant,
+  typography,
+} from './typography';
+export { createThemedStyles, useIsLargeText, useTheme } from './use-theme';

@@ -1,0 +1,34 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from './colors';
+
+interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const lightTheme: Theme = { isDark: false, colors: lightColors };
+const darkTheme: Theme = { isDark: true, colors: darkColors };
+
+const LARGE_FONT_SCALE = 1.35;
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds one style sheet per theme and returns the hook that selects it. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (colors: Colors) => Styles): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
+
+/** True when the system text size is large enough that columns must stack. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}

@@ -1,0 +1,107 @@
+.ticket {
+  overflow: clip;
+  overflow-clip-margin: 1px;
+  border-radius: 24px;
+  break-inside: avoid;
+}
+
+.ticket-header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 16px;
+  border-radius: 23px 23px 0 0;
+}
+
+.ticket-header .label {
+  margin-bottom: 2px;
+  color: inherit;
+}
+
+.ticket-header h2 {
+  color: var(--text);
+}
+
+.pill {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 6px;
+  padding: 4px 10px;
+  border-radius: 999px;
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.pill::before {
+  content: '';
+  border: 3px solid;
+  border-radius: 50%;
+}
+
+.ticket-header.tone-neutral .pill {
+  background: var(--surface);
+}
+
+/* The SVG includes its own white background and 4-module quiet zone. */
+.ticket-code {
+  width: min(264px, 100% - 32px);
+  margin: 14px auto;
+  overflow: hidden;
+  border-radius: 16px;
+  forced-color-adjust: none;
+}
+
+.ticket-code svg {
+  display: block;
+}
+
+.ticket-placeholder {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  padding: 44px 24px;
+  text-align: center;
+}
+
+.ticket-details {
+  position: relative;
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 12px 10px;
+  padding: 16px;
+  border-top: 2px dashed var(--border);
+}
+
+/* The notches at the ends of the perforation. */
+.ticket-details::before,
+.ticket-details::after {
+  content: '';
+  position: absolute;
+  top: -13px;
+  width: 24px;
+  height: 24px;
+  border: 1px solid var(--border);
+  border-radius: 50%;
+  background: var(--background);
+}
+
+.ticket-details::before {
+  left: -13px;
+}
+
+.ticket-details::after {
+  right: -13px;
+}
+
+.ticket-details dd {
+  margin-top: 2px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.ticket-schedule {
+  flex-basis: 100%;
+}

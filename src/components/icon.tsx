@@ -1,0 +1,23 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { type ColorName, useTheme } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control that contains it carries the accessibility label. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

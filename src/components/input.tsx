@@ -1,0 +1,35 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { typography, useTheme } from '../theme';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A `TextInput` in the theme's font and colors. Its parent draws the frame and the focus state. */
+export function Input({ style, ...inputProps }: InputProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // No lineHeight: on iOS it misaligns the text of a single-line input.
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

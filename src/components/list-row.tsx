@@ -1,0 +1,136 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import {
+  type ColorName,
+  createThemedStyles,
+  minHeights,
+  spacing,
+  useIsLargeText,
+} from '../theme';
+import { FieldError } from './field-error';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** An `IconTile` or `Avatar`. */
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** A pill or control at the end of the row. It moves below the title at large text. */
+  trailing?: ReactNode;
+  error?: string;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  /** Replaces the row's text as the label of a pressable row. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  leading,
+  value,
+  trailing,
+  error,
+  onPress,
+  hasChevron = false,
+  isDisabled = false,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  const content = (
+    <>
+      <View style={[styles.content, isDisabled && styles.disabled]}>
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
+        <View style={isLargeText ? styles.stackedColumns : styles.columns}>
+          <View style={[styles.texts, !isLargeText && styles.flexibleTexts]}>
+            <Text
+              variant={leading || subtitle ? 'bodyStrong' : 'body'}
+              color={titleColor}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color={subtitleColor}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {value ? (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align={isLargeText ? 'left' : 'right'}
+              style={!isLargeText && styles.value}
+            >
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </View>
+        {hasChevron && (
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        )}
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: minHeights.button,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  disabled: { opacity: 0.5 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  leading: { paddingVertical: spacing.sm },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  stackedColumns: {
+    flex: 1,
+    alignItems: 'flex-start',
+    paddingBottom: spacing.sm,
+  },
+  texts: {
+    minHeight: minHeights.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
+  flexibleTexts: { flex: 1 },
+  error: { paddingBottom: spacing.sm },
+  value: { maxWidth: '60%' },
+}));

@@ -1,0 +1,146 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useIsOffline } from '../api';
+import { spacing, useTheme } from '../theme';
+import { Banner } from './banner';
+import { QueryFallback, type QueryState } from './error-state';
+import { FAB_CLEARANCE } from './fab';
+import { ListGroupItem } from './list-group';
+import { ScreenScrollView } from './screen';
+import { SectionLabel } from './section';
+import { useRefreshControl } from './use-refresh-control';
+
+/** The fields of a `useInfiniteQuery` result that the list reads. */
+interface PagedQueryState extends QueryState {
+  isPending: boolean;
+  isLoadingError: boolean;
+  isRefetchError: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQueryState;
+  items: readonly Item[];
+  /** Returns a `ListRow`; the list draws the card around it. */
+  renderItem: (item: Item) => ReactElement;
+  /** Consecutive items with the same title form one labelled card. */
+  getSectionTitle?: (item: Item) => string;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+  hasFab?: boolean;
+}
+
+/** A list with its skeleton, error and empty states, pull to refresh and paging. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  getSectionTitle = () => '',
+  header,
+  emptyState,
+  hasFab = false,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  if (items.length === 0) {
+    const hasData = !query.isPending && !query.isLoadingError;
+    return (
+      <ScreenScrollView onRefresh={query.refetch}>
+        {header}
+        {hasData ? emptyState : <QueryFallback query={query} />}
+      </ScreenScrollView>
+    );
+  }
+
+  const sectionTitles = items.map((item) => getSectionTitle(item));
+  const rows = items.map((item, index) => ({
+    item,
+    sectionTitle: sectionTitles[index],
+    isFirst: sectionTitles[index] !== sectionTitles[index - 1],
+    isLast: sectionTitles[index] !== sectionTitles[index + 1],
+  }));
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.item.id}
+      renderItem={({ item: row }) => (
+        <View style={row.isLast && styles.sectionEnd}>
+          {row.isFirst && row.sectionTitle ? (
+            <View style={styles.sectionLabel}>
+              <SectionLabel title={row.sectionTitle} />
+            </View>
+          ) : null}
+          <ListGroupItem isFirst={row.isFirst} isLast={row.isLast}>
+            {renderItem(row.item)}
+          </ListGroupItem>
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {query.isRefetchError && !isOffline && (
+            <Banner
+              message={t('refreshFailed')}
+              action={{
+                label: t('retry'),
+                onPress: () => void query.refetch(),
+              }}
+              style={styles.sectionEnd}
+            />
+          )}
+          {header ? <View style={styles.header}>{header}</View> : null}
+        </>
+      }
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              aria-label={t('loading')}
+              color={colors.textSecondary}
+            />
+          )}
+          {query.isFetchNextPageError && !query.isFetchingNextPage && (
+            <Banner
+              message={t('loadMoreFailed')}
+              action={{ label: t('retry'), onPress: loadNextPage }}
+            />
+          )}
+        </>
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // With the default, a row inserted at the top appears above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        ...styles.content,
+        paddingBottom: hasFab ? FAB_CLEARANCE : spacing.xl,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.screenEdge },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+  sectionLabel: { marginBottom: spacing.sm },
+  sectionEnd: { marginBottom: spacing.lg },
+});

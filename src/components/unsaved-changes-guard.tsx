@@ -1,0 +1,48 @@
+import { useNavigation } from 'expo-router';
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from './confirm-sheet';
+
+/**
+ * Asks before any back action leaves the screen. For a form that navigates
+ * after saving, pass `isDirty && !isSubmitting`.
+ */
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+}: {
+  hasUnsavedChanges: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible={blockedAction !== null}
+      title={t('unsavedChanges.title')}
+      message={t('unsavedChanges.message')}
+      confirmLabel={t('unsavedChanges.discard')}
+      cancelLabel={t('unsavedChanges.keepEditing')}
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { parseOptionalGroup } from '../../environment.js';
+import { parseKeyFile } from '../../key-file.js';
 import { createAppleWalletSigner } from './apple-wallet-signer.js';
 import { createGoogleWalletSigner } from './google-wallet-signer.js';
 import type {
@@ -107,19 +107,4 @@ function getSubjectAttribute(
     );
   }
   return match[1];
-}
-
-function parseKeyFile<Variable extends string, Value>(
-  group: Record<Variable, string>,
-  variable: Variable,
-  { format, parse }: { format: string; parse: (text: string) => Value },
-): Value {
-  try {
-    return parse(readFileSync(group[variable], 'utf8'));
-  } catch {
-    // The cause is omitted because a parser's message can quote key material.
-    throw new Error(
-      `${variable} (${group[variable]}) must be a readable file that holds ${format}`,
-    );
-  }
 }

@@ -1,0 +1,2 @@
+export type * from './services';
+export { ServicesProvider, useServices } from './services-provider';

@@ -187,6 +187,12 @@ CREATE TABLE "push_devices" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_throttles" (
+	"subject_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"notified_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +220,7 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_f
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_email_unique" ON "memberships" USING btree ("community_id","email") WHERE "memberships"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","status");--> statement-breakpoint
+CREATE INDEX "memberships_manager_index" ON "memberships" USING btree ("community_id") WHERE "memberships"."role" = 'manager' and "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "gate_events_idempotency_unique" ON "gate_events" USING btree ("controller_id","idempotency_key");--> statement-breakpoint

@@ -73,6 +73,9 @@ export const memberships = pgTable(
       .on(table.communityId, table.email)
       .where(sql`${table.status} <> 'removed'`),
     index('memberships_community_index').on(table.communityId, table.status),
+    index('memberships_manager_index')
+      .on(table.communityId)
+      .where(sql`${table.role} = 'manager' and ${table.status} = 'active'`),
     index('memberships_user_index').on(table.userId),
     index('memberships_email_index').on(table.email),
     check(

@@ -42,3 +42,11 @@ export const notificationPreferences = pgTable('notification_preferences', {
   guestEntries: boolean().notNull().default(true),
   allEvents: boolean().notNull().default(false),
 });
+
+/** The latest denial that was pushed for a pass or a gate. */
+export const pushThrottles = pgTable('push_throttles', {
+  /** A pass id or a gate id. */
+  subjectId: uuid().primaryKey(),
+  eventId: uuid().notNull(),
+  notifiedAt: timestamp(instantConfig).notNull(),
+});

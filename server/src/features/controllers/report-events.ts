@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { getOnlyRow } from '../../db/rows.js';
+import { gateEvents, gates, type Controller } from '../../db/schema/index.js';
+import type { Context } from '../../dependencies.js';
+import { createUnpairedControllerError } from './authenticate-controller.js';
+import type { reportEventsSchema } from './schemas.js';
+
+export async function reportEvents(
+  { db, clock }: Context,
+  controller: Controller,
+  { events }: z.output<typeof reportEventsSchema>,
+): Promise<void> {
+  if (controller.gateId === null) {
+    throw createUnpairedControllerError();
+  }
+  const gate = getOnlyRow(
+    await db.select().from(gates).where(eq(gates.id, controller.gateId)),
+  );
+  const now = clock.getNow();
+  await db
+    .insert(gateEvents)
+    .values(
+      events.map(({ id, type, at, reason }) => ({
+        communityId: gate.communityId,
+        gateId: gate.id,
+        controllerId: controller.id,
+        idempotencyKey: id,
+        type,
+        result: type === 'manual' ? ('opened' as const) : ('failed' as const),
+        reason,
+        // A controller whose clock is ahead must not date an event in the future.
+        at: at < now ? at : now,
+      })),
+    )
+    .onConflictDoNothing();
+}

@@ -1,0 +1,159 @@
+import { createSession, type Session } from 'better-sse';
+import { and, eq } from 'drizzle-orm';
+import type { Request, Response } from 'express';
+import type { NotificationListener } from '../../db/notifications.js';
+import { communities, gateEvents, memberships } from '../../db/schema/index.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/api-error.js';
+import type { ActiveMembership } from '../auth/active-membership.js';
+import { isEventVisible, redactEvent } from './event-visibility.js';
+import { selectEvents } from './select-events.js';
+
+const KEEP_ALIVE_INTERVAL_MS = 15_000;
+const MAX_STREAMS_PER_USER = 10;
+/** A client that falls this far behind is disconnected, and refetches when it returns. */
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+interface EventStream {
+  communityId: string;
+  membershipId: string;
+  userId: string;
+  sessionId: string;
+  sseSession: Session;
+  response: Response;
+}
+
+/**
+ * This instance's open SSE streams. There is no replay: a stream that may have
+ * missed an event is closed, and its client refetches after stream_ready.
+ */
+export class EventStreams {
+  private readonly streams = new Set<EventStream>();
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly listener: NotificationListener,
+  ) {
+    listener.on('gate_event', ({ communityId, eventId }) => {
+      this.deliverEvent(communityId, eventId).catch((error: unknown) => {
+        dependencies.logger.warn(
+          { err: error, eventId },
+          'streaming an event failed',
+        );
+        this.closeMatching((stream) => stream.communityId === communityId);
+      });
+    });
+    listener.on('membership_changed', ({ id }) =>
+      this.closeMatching((stream) => stream.membershipId === id),
+    );
+    listener.on('session_ended', ({ id }) =>
+      this.closeMatching((stream) => stream.sessionId === id),
+    );
+    listener.on('disconnected', () => this.closeAll());
+  }
+
+  async open(
+    membership: ActiveMembership,
+    sessionId: string,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
+    const { id: membershipId, communityId, userId } = membership;
+    if (!this.listener.isConnected) {
+      throw new ApiError(
+        'service_unavailable',
+        'the LISTEN connection is down',
+      );
+    }
+    if (
+      this.findMatching((stream) => stream.userId === userId).length >=
+      MAX_STREAMS_PER_USER
+    ) {
+      throw new ApiError(
+        'rate_limited',
+        `a user has at most ${MAX_STREAMS_PER_USER} open streams`,
+        {
+          retryAfterSeconds: KEEP_ALIVE_INTERVAL_MS / 1_000,
+        },
+      );
+    }
+    // A client that left during authentication emits no further close event.
+    if (response.closed) {
+      return;
+    }
+    const sseSession = await createSession(request, response, {
+      keepAlive: KEEP_ALIVE_INTERVAL_MS,
+      retry: null,
+    });
+    const stream = {
+      communityId,
+      membershipId,
+      userId,
+      sessionId,
+      sseSession,
+      response,
+    };
+    this.streams.add(stream);
+    sseSession.once('disconnected', () => this.streams.delete(stream));
+    sseSession.push({}, 'stream_ready');
+  }
+
+  closeAll(): void {
+    this.closeMatching(() => true);
+  }
+
+  private findMatching(
+    isMatch: (stream: EventStream) => boolean,
+  ): EventStream[] {
+    return [...this.streams].filter(isMatch);
+  }
+
+  private closeMatching(isMatch: (stream: EventStream) => boolean): void {
+    for (const stream of this.findMatching(isMatch)) {
+      this.streams.delete(stream);
+      stream.response.end();
+    }
+  }
+
+  private async deliverEvent(
+    communityId: string,
+    eventId: string,
+  ): Promise<void> {
+    const isInCommunity = (stream: EventStream): boolean =>
+      stream.communityId === communityId;
+    if (this.findMatching(isInCommunity).length === 0) {
+      return;
+    }
+    const { db } = this.dependencies;
+    const [[event], viewers] = await Promise.all([
+      selectEvents(db, eq(gateEvents.id, eventId), 1),
+      db
+        .select({ id: memberships.id, role: memberships.role })
+        .from(gateEvents)
+        .innerJoin(communities, eq(communities.id, gateEvents.communityId))
+        .innerJoin(memberships, eq(memberships.communityId, communities.id))
+        .where(
+          and(
+            eq(gateEvents.id, eventId),
+            eq(memberships.status, 'active'),
+            isEventVisible({
+              id: memberships.id,
+              role: memberships.role,
+              residentsSeeAll: communities.residentsSeeAll,
+            }),
+          ),
+        ),
+    ]);
+    const viewersById = new Map(viewers.map((viewer) => [viewer.id, viewer]));
+    for (const { membershipId, sseSession, response } of this.findMatching(
+      isInCommunity,
+    )) {
+      const viewer = viewersById.get(membershipId);
+      if (response.writableLength > MAX_BUFFERED_BYTES) {
+        response.destroy();
+      } else if (event && viewer) {
+        sseSession.push(redactEvent(event, viewer), 'gate_event');
+      }
+    }
+  }
+}

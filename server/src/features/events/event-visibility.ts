@@ -1,0 +1,45 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { gateEvents, type Membership } from '../../db/schema/index.js';
+import type { ResponseOf } from '../../http/add-route.js';
+import type { gateEventSchema } from './schemas.js';
+import type { EventRow } from './select-events.js';
+
+export type GateEventResponse = ResponseOf<typeof gateEventSchema>;
+
+/** Values for one viewer, or columns to evaluate the rule for many viewers in one query. */
+interface Viewer {
+  id: string | Column;
+  role: Membership['role'] | Column;
+  residentsSeeAll: boolean | Column;
+}
+
+/** The rule for which events a member sees, shared by the list, the stream and the export. */
+export function isEventVisible({ id, role, residentsSeeAll }: Viewer): SQL {
+  return sql`(
+    ${role} = 'manager'
+    or ${gateEvents.membershipId} = ${id}
+    or (${residentsSeeAll} and ${gateEvents.result} = 'opened')
+  )`;
+}
+
+/** Removes other people's names, units and ids from an event that a resident sees. */
+export function redactEvent(
+  event: EventRow,
+  viewer: Pick<Membership, 'id' | 'role'>,
+): GateEventResponse {
+  const isOwn = event.membershipId === viewer.id;
+  if (isOwn || viewer.role === 'manager') {
+    return { ...event, isOwn };
+  }
+  return {
+    ...event,
+    isOwn,
+    actorUserId: null,
+    actorName: null,
+    membershipId: null,
+    unit: null,
+    passId: null,
+    guestName: null,
+    remainingUses: null,
+  };
+}

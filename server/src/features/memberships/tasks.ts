@@ -1,0 +1,3 @@
+import type { TaskDefinition } from '../../jobs/jobs.js';
+
+export const membershipTasks: TaskDefinition[] = [];

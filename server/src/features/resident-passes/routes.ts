@@ -1,0 +1,5 @@
+import type { ApiRouter } from '../../http/add-route.js';
+
+export function addResidentPassRoutes(router: ApiRouter): void {
+  void router;
+}

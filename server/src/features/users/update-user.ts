@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { getOnlyRow } from '../../db/rows.js';
+import { users, type User } from '../../db/schema/index.js';
+import type { Context } from '../../dependencies.js';
+import type { updateUserSchema } from './schemas.js';
+
+export async function updateUser(
+  { db }: Context,
+  user: User,
+  changes: z.output<typeof updateUserSchema>,
+): Promise<User> {
+  const { name, phone } = { ...user, ...changes };
+  return getOnlyRow(
+    await db
+      .update(users)
+      .set({ name, phone: phone || null })
+      .where(eq(users.id, user.id))
+      .returning(),
+  );
+}

@@ -1,0 +1,52 @@
+import { and, eq, isNull, lt, lte, sql } from 'drizzle-orm';
+import { addMilliseconds, DAY_MS } from '../clock.js';
+import {
+  authorizationCodes,
+  controllers,
+  guestPasses,
+  rateLimits,
+  sessions,
+  signInCodes,
+} from '../db/schema/index.js';
+import type { Context } from '../dependencies.js';
+import { timeOutAbandonedCommands } from '../features/gates/settle-command.js';
+import type { TaskDefinition } from './jobs.js';
+
+const UNPAIRED_CONTROLLER_RETENTION_MS = 30 * DAY_MS;
+
+export const sweepTask: TaskDefinition = {
+  name: 'sweep',
+  cronPattern: '* * * * *',
+  run: runSweep,
+};
+
+export async function runSweep(context: Context): Promise<void> {
+  const { db } = context;
+  const now = context.clock.getNow();
+
+  await timeOutAbandonedCommands(context);
+  await db
+    .update(guestPasses)
+    .set({ status: 'expired' })
+    .where(
+      and(eq(guestPasses.status, 'active'), lte(guestPasses.expiresAt, now)),
+    );
+
+  await db.delete(sessions).where(lte(sessions.expiresAt, now));
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+  await db
+    .delete(authorizationCodes)
+    .where(lte(authorizationCodes.expiresAt, now));
+  await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+  await db
+    .delete(controllers)
+    .where(
+      and(
+        isNull(controllers.gateId),
+        lt(
+          sql`coalesce(${controllers.lastSeenAt}, ${controllers.createdAt})`,
+          addMilliseconds(now, -UNPAIRED_CONTROLLER_RETENTION_MS),
+        ),
+      ),
+    );
+}

@@ -11,6 +11,7 @@ const MAX_MESSAGE_BYTES = 4096;
 
 interface ChannelOptions {
   serverUrl: string;
+  firmwareVersion: string;
   secret: string;
   network: Network;
   timing: Timing;
@@ -26,7 +27,10 @@ export function runChannel(options: ChannelOptions): Promise<void> {
   const socket = network.createSocket(
     new URL(`${serverUrl}/controller/channel`),
     {
-      headers: { Authorization: `Bearer ${secret}` },
+      headers: {
+        Authorization: `Bearer ${secret}`,
+        'X-Firmware-Version': options.firmwareVersion,
+      },
       handshakeTimeout: timing.requestTimeoutMs,
       maxPayload: MAX_MESSAGE_BYTES,
     },

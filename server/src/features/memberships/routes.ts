@@ -1,5 +1,8 @@
 import type { ApiRouter } from '../../http/add-route.js';
+import { addInviteRoutes } from './invite-routes.js';
+import { addResidentRoutes } from './resident-routes.js';
 
 export function addMembershipRoutes(router: ApiRouter): void {
-  void router;
+  addInviteRoutes(router);
+  addResidentRoutes(router);
 }

@@ -1,3 +1,4 @@
 import type { TaskDefinition } from '../../jobs/jobs.js';
+import { inviteMailTask } from './invite-mail.js';
 
-export const membershipTasks: TaskDefinition[] = [];
+export const membershipTasks: TaskDefinition[] = [inviteMailTask];

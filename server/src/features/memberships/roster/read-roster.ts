@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { emailSchema, unitSchema, nameSchema } from '../../../http/schemas.js';
 import { formatPersonName, formatUnit, splitEmailCell } from './cell-values.js';
 import { findLayout, type Layout, type PersonColumns } from './find-layout.js';
 import { readSheets } from './read-sheets.js';
@@ -7,7 +7,6 @@ import { RosterError } from './roster-error.js';
 export const MAX_ROSTER_PEOPLE = 10_000;
 
 const TOTAL_LABEL = /^(grand |sub-?)?totals?\b/i;
-const emailSchema = z.email().max(254);
 
 interface Person {
   rowNumber: number;
@@ -116,6 +115,6 @@ function getStatus(
   if (email === null) return 'missing_email';
   if (!emailSchema.safeParse(email).success) return 'invalid_email';
   if (newEmails.has(email)) return 'duplicate';
-  if ((name ?? '').length > 100 || unit.length > 100) return 'too_long';
-  return 'new';
+  const isWithinLimits = nameSchema.nullable().safeParse(name).success && unitSchema.safeParse(unit).success;
+  return isWithinLimits ? 'new' : 'too_long';
 }

@@ -1,0 +1,127 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCommunity } from '../../../test/fixtures.js';
+import { createTestInvite, listMailsTo, listResidents } from '../../../test/invites.js';
+import { useTestServer } from '../../../test/test-server.js';
+import { DAY_MS } from '../../clock.js';
+
+const server = useTestServer();
+
+/** The invitee is a member of another community, and so must accept explicitly. */
+async function createPendingInvite() {
+  server.clock.setNow('2027-03-01T10:00:00Z');
+  const { manager, resident } = await createTestCommunity(server);
+  const { resident: invitee } = await createTestCommunity(server);
+  const invite = await createTestInvite(manager, { email: invitee.user.email });
+  return { manager, resident, invitee, invite };
+}
+
+describe('POST /invites/{membershipId}/accept', () => {
+  it('activates the membership 1 ms before the 14 days end', async () => {
+    const { manager, invitee, invite } = await createPendingInvite();
+    server.clock.advanceBy(14 * DAY_MS - 1);
+
+    await invitee.post(`/invites/${invite.id}/accept`).expect(204);
+
+    expect((await manager.get(`/residents/${invite.id}`)).body).toMatchObject({ status: 'active', userId: invitee.user.id });
+  });
+
+  it('returns invite_expired after 14 days', async () => {
+    const { invitee, invite } = await createPendingInvite();
+    server.clock.advanceBy(14 * DAY_MS);
+
+    const response = await invitee.post(`/invites/${invite.id}/accept`);
+
+    expect(response.body).toMatchObject({ status: 409, errorCode: 'invite_expired' });
+  });
+
+  it('accepts an expired invite after a resend', async () => {
+    const { manager, invitee, invite } = await createPendingInvite();
+    server.clock.advanceBy(14 * DAY_MS);
+    await manager.post(`/invites/${invite.id}/resend`).expect(200);
+
+    const response = await invitee.post(`/invites/${invite.id}/accept`);
+
+    expect(response.status).toBe(204);
+  });
+
+  it("returns 404 for another user's invite", async () => {
+    const { resident, invite } = await createPendingInvite();
+
+    const response = await resident.post(`/invites/${invite.id}/accept`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it.each(['suspended', 'removed'] as const)('does not activate a %s membership', async (status) => {
+    const { resident } = await createTestCommunity(server);
+    await resident.setStatus(status);
+
+    const response = await resident.post(`/invites/${resident.membership.id}/accept`);
+
+    expect(response.body.errorCode).toBe('invalid_membership_status');
+  });
+});
+
+describe('POST /invites/{membershipId}/decline', () => {
+  it('deletes the invite', async () => {
+    const { manager, invitee, invite } = await createPendingInvite();
+
+    await invitee.post(`/invites/${invite.id}/decline`).expect(204);
+
+    expect(await listResidents(manager, { status: 'invited' })).toEqual([]);
+  });
+
+  it('does not delete an active membership', async () => {
+    const { manager } = await createTestCommunity(server);
+
+    const response = await manager.post(`/invites/${manager.membership.id}/decline`);
+
+    expect(response.body.errorCode).toBe('invalid_membership_status');
+  });
+});
+
+describe('POST /invites/{membershipId}/resend', () => {
+  it('sends a second mail', async () => {
+    const { manager, invite } = await createPendingInvite();
+
+    await manager.post(`/invites/${invite.id}/resend`).expect(200);
+
+    await expect.poll(() => listMailsTo(server, invite.email)).toHaveLength(2);
+  });
+
+  it('rejects an active membership', async () => {
+    const { manager, resident } = await createTestCommunity(server);
+
+    const response = await manager.post(`/invites/${resident.membership.id}/resend`);
+
+    expect(response.body.errorCode).toBe('invalid_membership_status');
+  });
+});
+
+describe('POST /invites/resend-expired', () => {
+  it('restarts the 14 days of expired invites only', async () => {
+    const { manager, invite: expiredInvite } = await createPendingInvite();
+    server.clock.setNow('2027-03-10T10:00:00Z');
+    const recentInvite = await createTestInvite(manager);
+    server.clock.setNow('2027-03-16T10:00:00Z');
+
+    await manager.post('/invites/resend-expired').expect(200);
+
+    expect(await listResidents(manager, { status: 'invited' })).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ id: expiredInvite.id, inviteExpiresAt: '2027-03-30T10:00:00.000Z' }),
+        expect.objectContaining({ id: recentInvite.id, inviteExpiresAt: '2027-03-24T10:00:00.000Z' }),
+      ]),
+    );
+  });
+
+  it("leaves another community's expired invites alone", async () => {
+    await createPendingInvite();
+    const { manager: otherManager } = await createTestCommunity(server);
+    server.clock.advanceBy(14 * DAY_MS);
+
+    const response = await otherManager.post('/invites/resend-expired');
+
+    expect(response.body).toEqual({ resentCount: 0 });
+  });
+});

@@ -1,0 +1,68 @@
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { getOnlyRow } from '../../db/rows.js';
+import { memberships, users, type Membership } from '../../db/schema/index.js';
+import { containsText } from '../../db/search.js';
+import type { Context } from '../../dependencies.js';
+import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { residentName, residentSortName, selectResidentRows, toResident, type Resident } from './get-resident.js';
+import { isExpiredInvite } from './invite-expiry.js';
+import type { residentCountsSchema, residentListQuerySchema } from './schemas.js';
+
+const sortKeySchema = z.tuple([z.string().refine((text) => !text.includes('\0')), z.guid()]);
+
+/** Without `status`, lists everyone except removed members. */
+export async function listResidents(
+  { db, clock }: Context,
+  manager: Membership,
+  { search, status, cursor, limit }: z.output<typeof residentListQuerySchema>,
+): Promise<Page<Resident>> {
+  const condition = and(
+    eq(memberships.communityId, manager.communityId),
+    status ? eq(memberships.status, status) : ne(memberships.status, 'removed'),
+    matchesSearch(search),
+    isAfterCursor(cursor),
+  );
+  const rows = await selectResidentRows(db, condition, limit + 1);
+  const page = createPage(rows, limit, (row) => [row.sortName, row.membership.id]);
+  const now = clock.getNow();
+  return { ...page, items: page.items.map((row) => toResident(row, now)) };
+}
+
+export async function countResidents(
+  { db, clock }: Context,
+  manager: Membership,
+  search: string | undefined,
+): Promise<z.output<typeof residentCountsSchema>> {
+  const rows = await db
+    .select({
+      activeCount: countWhere(eq(memberships.status, 'active')),
+      invitedCount: countWhere(eq(memberships.status, 'invited')),
+      suspendedCount: countWhere(eq(memberships.status, 'suspended')),
+      expiredInviteCount: countWhere(isExpiredInvite(clock.getNow())),
+    })
+    .from(memberships)
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.communityId, manager.communityId), matchesSearch(search)));
+  return getOnlyRow(rows);
+}
+
+function countWhere(condition: SQL | undefined): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
+function matchesSearch(search: string | undefined): SQL | undefined {
+  if (!search) return undefined;
+  return or(
+    containsText(residentName, search),
+    containsText(memberships.email, search),
+    // The app displays "Unit 14", so a manager may type the word too.
+    containsText(memberships.unit, search.replace(/^unit +/i, '')),
+  );
+}
+
+function isAfterCursor(cursor: string | undefined): SQL | undefined {
+  if (cursor === undefined) return undefined;
+  const [sortName, id] = decodeCursor(sortKeySchema, cursor);
+  return sql`(${residentSortName}, ${memberships.id}) > (${sortName}, ${id})`;
+}

@@ -1,0 +1,18 @@
+import { createTestEmail, type TestMember } from './fixtures.js';
+import type { TestServer } from './test-server.js';
+
+/** Defaults to a resident of unit 31 with a new address. */
+export async function createTestInvite(manager: TestMember, fields: object = {}) {
+  const response = await manager
+    .post('/invites', { email: createTestEmail(), unit: '31', role: 'resident', ...fields })
+    .expect(201);
+  return response.body;
+}
+
+export async function listResidents(manager: TestMember, query: object = {}) {
+  return (await manager.get('/residents', query).expect(200)).body.items;
+}
+
+export function listMailsTo(server: TestServer, email: string) {
+  return server.mailSender.mails.filter((mail) => mail.to === email);
+}

@@ -34,12 +34,10 @@ export interface NotificationService {
   addTapListener: (listener: (data: NotificationData) => void) => Cleanup;
 }
 
-export interface FileDownload {
-  url: string;
-  headers: Record<string, string>;
-  fileName: string;
+export interface StreamedFile {
+  name: string;
   mimeType: string;
-  signal?: AbortSignal;
+  content: ReadableStream<Uint8Array>;
 }
 
 /** Each share resolves when the sheet closes, whether or not the user shared. */
@@ -51,8 +49,8 @@ export interface SharingService {
   captureView: (view: View) => Promise<string>;
   shareImageWithMessage: (imageUri: string, message: string) => Promise<void>;
   shareImage: (imageUri: string) => Promise<void>;
-  /** Rejects without sharing when the download fails or is incomplete. */
-  shareDownload: (download: FileDownload) => Promise<void>;
+  /** Rejects without sharing when `file.content` fails before its end. */
+  shareFile: (file: StreamedFile) => Promise<void>;
 }
 
 export interface ClipboardService {

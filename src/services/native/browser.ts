@@ -1,0 +1,17 @@
+import { openURL } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import type { BrowserService } from '../services';
+
+export const browser: BrowserService = {
+  async openUrl(url) {
+    await openURL(url);
+  },
+  async openAuthSession(url, redirectUri) {
+    const result = await openAuthSessionAsync(url, redirectUri, {
+      // The hosted page sets no cookie, so iOS need not ask to share cookies.
+      preferEphemeralSession: true,
+    });
+    return result.type === 'success' ? result.url : null;
+  },
+};

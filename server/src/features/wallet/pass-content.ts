@@ -1,0 +1,46 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { HOUR_MS } from '../../clock.js';
+import type { Database } from '../../db/database.js';
+import {
+  communities,
+  memberships,
+  residentPasses,
+  users,
+} from '../../db/schema/index.js';
+import type { RateLimit } from '../../http/rate-limit.js';
+import type { WalletPassContent } from './wallet-signers.js';
+
+/** Per membership. Signing an Apple pass blocks the event loop. */
+export const WALLET_REQUEST_LIMIT: RateLimit = {
+  name: 'wallet requests',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
+
+/** Returns undefined unless `condition` selects an active member with a Wallet code. */
+export async function findPassContent(
+  db: Database,
+  condition: SQL | undefined,
+): Promise<WalletPassContent | undefined> {
+  const [row] = await db
+    .select({
+      membershipId: memberships.id,
+      walletSerial: residentPasses.walletSerial,
+      communityName: communities.name,
+      residentName: users.name,
+      unit: memberships.unit,
+    })
+    .from(residentPasses)
+    .innerJoin(memberships, eq(memberships.id, residentPasses.membershipId))
+    .innerJoin(communities, eq(communities.id, memberships.communityId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.status, 'active'), condition));
+  if (!row?.walletSerial) {
+    return undefined;
+  }
+  return {
+    ...row,
+    walletSerial: row.walletSerial,
+    residentName: row.residentName ?? 'Resident',
+  };
+}

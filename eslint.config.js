@@ -6,7 +6,7 @@ const TEST_FILES = [
   '**/*.test.{ts,tsx}',
   '**/test/**',
   'e2e/**',
-  '*.config.ts',
+  '**/*.config.ts',
 ];
 
 module.exports = defineConfig(

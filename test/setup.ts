@@ -1,4 +1,5 @@
-import { jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
@@ -24,3 +25,13 @@ for (const memberName of [
 ]) {
   Reflect.deleteProperty(Intl, memberName);
 }
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});

@@ -11,6 +11,7 @@ import notifications from './en/notifications.json';
 import passes from './en/passes.json';
 import profile from './en/profile.json';
 import residents from './en/residents.json';
+import shell from './en/shell.json';
 
 const english = {
   activity,
@@ -23,6 +24,7 @@ const english = {
   passes,
   profile,
   residents,
+  shell,
 };
 
 declare module 'i18next' {

@@ -1,0 +1,5 @@
+import type { Handlers } from './handlers';
+
+export const communityHandlers: Handlers = {
+  'GET /gates': ({ gates }) => ({ items: gates, nextCursor: null }),
+};

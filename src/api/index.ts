@@ -1,0 +1,10 @@
+export { ApiContext, useAnonymousApi, useApi } from './api-context';
+export { ApiError, hasErrorCode } from './api-error';
+export { type ApiClient, createApiClient } from './client';
+export { useIsOffline } from './connectivity';
+export { getErrorMessage } from './error-message';
+export { createQueryClient } from './query-client';
+export { createPersistOptions, type PersistOptions } from './query-persistence';
+export type { BodyOf, QueryOf, Schemas } from './types';
+export { useConnectivityMonitor } from './use-connectivity-monitor';
+export { usePagedQuery } from './use-paged-query';

@@ -1,0 +1,1 @@
+export { ignoreSignInRedirect as redirectSystemPath } from '../features/auth/redirect-uri';

@@ -1,0 +1,59 @@
+import { use, useCallback } from 'react';
+
+import type { Account, Membership } from './account';
+import type { Session } from './session';
+import {
+  AccessContext,
+  type AccessState,
+  SessionContext,
+} from './session-context';
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) {
+    throw new Error('useSession must be called inside SessionProvider');
+  }
+  return session;
+}
+
+/** For guards, and for screens that anyone can open. */
+export function useAccess(): AccessState {
+  return use(AccessContext);
+}
+
+export function useAccount(): Account {
+  const { account } = useAccess();
+  if (!account) {
+    throw new Error('useAccount must be called in a signed-in route');
+  }
+  return account;
+}
+
+export function useCurrentUser(): Account['user'] {
+  return useAccount().user;
+}
+
+/** The active membership, with its community. */
+export function useMembership(): Membership {
+  const { membership } = useAccess();
+  if (membership?.status !== 'active') {
+    throw new Error(
+      `useMembership requires status active, got ${membership?.status}`,
+    );
+  }
+  return membership;
+}
+
+/** Reloads the user, memberships and community settings after a change to them. */
+export function useRefreshAccount(): () => Promise<void> {
+  const session = useSession();
+  return useCallback(() => session.refreshAccount(), [session]);
+}
+
+export function useSelectCommunity(): (communityId: string) => void {
+  const { store } = useSession();
+  return useCallback(
+    (communityId) => store.setState({ selectedCommunityId: communityId }),
+    [store],
+  );
+}

@@ -1,0 +1,179 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  type ApiClient,
+  type ApiError,
+  createApiClient,
+  createPersistOptions,
+  createQueryClient,
+  type PersistOptions,
+} from '../api';
+import type { Services } from '../services';
+import {
+  type Account,
+  ACCOUNT_QUERY_KEY,
+  getCurrentMembership,
+} from './account';
+import { revokePendingSessions, revokeSession } from './session-revocation';
+import {
+  createSessionStore,
+  type MembershipReference,
+  type SessionStore,
+  SIGNED_OUT_STATE,
+} from './session-store';
+import {
+  createTokenStorage,
+  getResidentPassStorageKey,
+  type TokenStorage,
+} from './token-storage';
+
+/** A slower response locates the server's clock too imprecisely to be used. */
+const MAX_CLOCK_SAMPLE_ROUND_TRIP_MS = 10_000;
+
+/** Owns everything that the phone stores about the signed-in user. */
+export class Session {
+  readonly store: SessionStore = createSessionStore();
+  readonly queryClient: QueryClient = createQueryClient();
+  readonly persistOptions: PersistOptions = createPersistOptions();
+  readonly accountQuery = {
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: ({ signal }: { signal: AbortSignal }) => this.fetchAccount(signal),
+    meta: { isRequiredAtLaunch: true },
+  };
+  private readonly services: Services;
+  private readonly tokenStorage: TokenStorage;
+
+  constructor(services: Services) {
+    this.services = services;
+    this.tokenStorage = createTokenStorage(services);
+  }
+
+  createApi(communityId?: string): ApiClient {
+    return createApiClient({
+      apiUrl: this.services.apiUrl,
+      fetch: this.services.fetch,
+      communityId,
+      getSessionToken: this.tokenStorage.getToken,
+      onError: (error, sessionToken) =>
+        void this.handleRequestError(error, sessionToken),
+    });
+  }
+
+  async restore(): Promise<void> {
+    await this.store.persist.rehydrate();
+    if (!this.store.getState().isSignedIn) {
+      // The iOS keychain outlives the app, so a reinstall can find an old token.
+      await this.clearLocalData();
+    }
+  }
+
+  async signIn(sessionToken: string): Promise<void> {
+    await this.tokenStorage.saveToken(sessionToken);
+    // A mutation of the previous user may have settled after the sign-out.
+    this.queryClient.clear();
+    // After a failure here, the account loading screen offers Retry.
+    await this.loadAccount().catch(() => undefined);
+    this.store.setState({ isSignedIn: true });
+  }
+
+  /** Works offline: the server is told as soon as it is reachable. */
+  async signOut(): Promise<void> {
+    const sessionToken = await this.tokenStorage.getToken().catch(() => null);
+    await this.clearLocalData();
+    if (sessionToken) {
+      await revokeSession(this.services, sessionToken).catch(
+        this.services.reportError,
+      );
+    }
+  }
+
+  async completePendingSignOuts(): Promise<void> {
+    await revokePendingSessions(this.services).catch(this.services.reportError);
+  }
+
+  /** Signs out on this phone only, for a session that the server has ended. */
+  async clearLocalData(): Promise<void> {
+    const { cachedMemberships } = this.store.getState();
+    this.store.setState(SIGNED_OUT_STATE);
+    this.queryClient.clear();
+    await Promise.all([
+      this.tokenStorage.removeToken(),
+      this.persistOptions.persister.removeClient(),
+      ...cachedMemberships.map((membership) =>
+        this.clearMembershipData(membership),
+      ),
+    ]).catch(this.services.reportError);
+  }
+
+  /** Unlike `refreshAccount`, this tries while offline too, and rejects on failure. */
+  async loadAccount(): Promise<Account> {
+    const account = await this.fetchAccount();
+    this.queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    return account;
+  }
+
+  async refreshAccount(): Promise<void> {
+    await this.queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  }
+
+  private async fetchAccount(signal?: AbortSignal): Promise<Account> {
+    const sentAtMs = Date.now();
+    const account = await this.createApi().get('/me', { signal });
+    const roundTripMs = Date.now() - sentAtMs;
+    if (roundTripMs <= MAX_CLOCK_SAMPLE_ROUND_TRIP_MS) {
+      const clockOffsetMs =
+        Date.parse(account.serverTime) - (sentAtMs + roundTripMs / 2);
+      this.store.setState({ clockOffsetMs });
+    }
+    return account;
+  }
+
+  /** Keeps the current community selected, and forgets those no longer accessible. */
+  applyAccount({ memberships }: Account): void {
+    const { cachedMemberships, selectedCommunityId } = this.store.getState();
+    const activeMemberships = memberships
+      .filter(({ status }) => status === 'active')
+      .map(({ id, communityId }) => ({ id, communityId }));
+    const currentMembership = getCurrentMembership(
+      memberships,
+      selectedCommunityId,
+    );
+    this.store.setState({
+      cachedMemberships: activeMemberships,
+      selectedCommunityId:
+        selectedCommunityId ?? currentMembership?.communityId ?? null,
+    });
+    for (const membership of cachedMemberships) {
+      if (!activeMemberships.some(({ id }) => id === membership.id)) {
+        this.clearMembershipData(membership).catch(this.services.reportError);
+      }
+    }
+  }
+
+  private async clearMembershipData({
+    id,
+    communityId,
+  }: MembershipReference): Promise<void> {
+    this.queryClient.removeQueries({ queryKey: [communityId] });
+    await this.services.secureStorage.removeItem(getResidentPassStorageKey(id));
+  }
+
+  private async handleRequestError(
+    error: ApiError,
+    sessionToken: string | null,
+  ): Promise<void> {
+    // A late answer to an earlier session's request must not affect this one.
+    if (sessionToken !== (await this.tokenStorage.getToken())) {
+      return;
+    }
+    if (error.status === 401) {
+      await this.clearLocalData();
+    } else if (error.status === 403) {
+      // The membership's role or status may have changed.
+      await this.queryClient.invalidateQueries(
+        { queryKey: ACCOUNT_QUERY_KEY },
+        { cancelRefetch: false },
+      );
+    }
+  }
+}

@@ -35,3 +35,21 @@ test('a manual open during an outage is logged once, although its upload is repe
   const events = await getData(manager.api.GET('/events'));
   expect(events.items).toMatchObject([{ type: 'manual', result: 'opened' }]);
 });
+
+test('a command that is delayed past its 8 s timeout does not close the relay', async ({
+  manager,
+  gate,
+  controller,
+}) => {
+  controller.network.pauseChannel();
+  const { error } = await manager.api.POST('/gates/{gateId}/open', {
+    params: { path: { gateId: gate.id } },
+    body: {},
+  });
+
+  controller.network.resumeChannel();
+
+  expect(error?.errorCode).toBe('command_timed_out');
+  await expect.poll(() => controller.network.lastResponseStatus).toBe(409);
+  expect(controller.relayClosureCount).toBe(0);
+});

@@ -6,12 +6,22 @@ import { systemNetwork, type Network } from '../src/network.js';
 export class SimulatedNetwork implements Network {
   isConnected = true;
   isAcknowledging = true;
+  lastResponseStatus: number | undefined;
   private socket: WebSocket | undefined;
   private shouldDropResponse = false;
 
   setConnected(isConnected: boolean): void {
     this.isConnected = isConnected;
     if (!isConnected) this.socket?.terminate();
+  }
+
+  /** Holds back channel messages until `resumeChannel`, as a stalled link does. */
+  pauseChannel(): void {
+    this.socket?.pause();
+  }
+
+  resumeChannel(): void {
+    this.socket?.resume();
   }
 
   /** The next request reaches the server, but its response is lost. */
@@ -25,6 +35,7 @@ export class SimulatedNetwork implements Network {
       throw new Error('Request dropped because isAcknowledging is false');
     }
     const response = await systemNetwork.fetch(request);
+    this.lastResponseStatus = response.status;
     if (this.shouldDropResponse) {
       this.shouldDropResponse = false;
       throw new Error('Response dropped because shouldDropResponse is true');

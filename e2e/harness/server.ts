@@ -35,7 +35,6 @@ export async function startTestServer(
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
-      HOST: '127.0.0.1',
       PORT: port,
       INBOX_PORT: String(inboxPort),
       PUBLIC_URL: url,

@@ -13,7 +13,7 @@ export function getDenialReason(
   hostStatus: Membership['status'],
   timezone: string,
   now: Date,
-): DenialReason | null {
+): Exclude<DenialReason, 'unknown'> | null {
   const status = getPassStatus(pass, now);
   if (
     status === 'revoked' ||

@@ -1,0 +1,96 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCommunity, createTestUser } from '../../../test/fixtures.js';
+import { useTestServer } from '../../../test/test-server.js';
+
+const server = useTestServer();
+const validFields = { name: 'Oak Park', timezone: 'Asia/Kolkata' };
+
+describe('POST /communities', () => {
+  it('applies the default settings', async () => {
+    const user = await createTestUser(server);
+
+    const response = await user.post('/communities', validFields);
+
+    expect(response.body).toMatchObject({
+      defaultPassHours: 24,
+      maxPassUses: 50,
+      residentsSeeAll: false,
+    });
+  });
+
+  it('makes the caller an active manager', async () => {
+    const user = await createTestUser(server);
+
+    await user.post('/communities', { ...validFields, unit: '2' }).expect(201);
+
+    expect((await user.get('/me')).body.memberships).toMatchObject([
+      { role: 'manager', status: 'active', unit: '2' },
+    ]);
+  });
+
+  it("refuses a user's sixth community in a day", async () => {
+    const user = await createTestUser(server);
+    await Promise.all(
+      Array.from({ length: 5 }, () => user.post('/communities', validFields)),
+    );
+
+    const response = await user.post('/communities', validFields);
+
+    expect(response.status).toBe(429);
+  });
+});
+
+describe('PATCH /community', () => {
+  it('changes only the given settings', async () => {
+    const { manager } = await createTestCommunity(server);
+
+    const response = await manager.patch('/community', {
+      residentsSeeAll: true,
+    });
+
+    expect(response.body).toMatchObject({
+      name: 'Cedar Ridge',
+      residentsSeeAll: true,
+    });
+  });
+
+  it.each([
+    ['timezone', 'Mars/Olympus'],
+    ['defaultPassHours', 721],
+    ['maxPassUses', 51],
+    ['name', ''],
+  ])('refuses %s %j', async (field, value) => {
+    const { manager } = await createTestCommunity(server);
+
+    const response = await manager.patch('/community', { [field]: value });
+
+    expect(response.body).toMatchObject({ status: 400, errors: [{ field }] });
+  });
+});
+
+describe('DELETE /community', () => {
+  it.each(['active', 'suspended'])(
+    'is refused while another member is %s',
+    async (status) => {
+      const { manager, resident } = await createTestCommunity(server);
+      await resident.setStatus(status);
+
+      const response = await manager.delete('/community');
+
+      expect(response.body).toMatchObject({
+        status: 409,
+        errorCode: 'community_not_empty',
+      });
+    },
+  );
+
+  it('deletes a community that has passes and events', async () => {
+    const { manager, resident, controller } = await createTestCommunity(server);
+    await controller.validateScan((await resident.createGuestPass()).qrPayload);
+    await resident.setStatus('removed');
+
+    await manager.delete('/community').expect(204);
+
+    expect((await manager.get('/me')).body.memberships).toEqual([]);
+  });
+});

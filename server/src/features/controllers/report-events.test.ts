@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCommunity } from '../../../test/fixtures.js';
+import { useTestServer } from '../../../test/test-server.js';
+
+const server = useTestServer();
+
+describe('POST /controller/events', () => {
+  it('stores a repeated event id once', async () => {
+    const { manager, controller } = await createTestCommunity(server);
+    const events = [
+      { id: 'event-1', type: 'manual', at: '2026-03-01T10:00:00.000Z' },
+    ];
+
+    await controller.post('/controller/events', { events }).expect(204);
+    await controller.post('/controller/events', { events }).expect(204);
+
+    expect(await manager.listEvents()).toMatchObject([
+      { type: 'manual', result: 'opened', at: '2026-03-01T10:00:00.000Z' },
+    ]);
+  });
+
+  it('dates an event from the future at the server time', async () => {
+    server.clock.setNow('2027-03-01T10:00:00Z');
+    const { manager, controller } = await createTestCommunity(server);
+    const events = [
+      { id: 'event-1', type: 'manual', at: '2030-01-01T00:00:00Z' },
+    ];
+
+    await controller.post('/controller/events', { events }).expect(204);
+
+    expect(await manager.listEvents()).toMatchObject([
+      { at: '2027-03-01T10:00:00.000Z' },
+    ]);
+  });
+});

@@ -1,9 +1,24 @@
+import type { Schemas } from '../../src/api';
 import type { Handlers } from './handlers';
 
-export type NotificationsState = object;
-
-export function createNotificationsState(): NotificationsState {
-  return {};
+export interface NotificationsState {
+  notificationPreferences: Schemas['NotificationPreferences'];
 }
 
-export const notificationsHandlers: Handlers = {};
+export function createNotificationsState(): NotificationsState {
+  return {
+    notificationPreferences: {
+      ownOpens: true,
+      guestEntries: true,
+      allEvents: false,
+    },
+  };
+}
+
+export const notificationsHandlers: Handlers = {
+  'GET /me/notification-preferences': (state) => state.notificationPreferences,
+  'PUT /me/notification-preferences': (state, { body }) =>
+    Object.assign(state.notificationPreferences, body),
+  'PUT /me/push-device': () => undefined,
+  'POST /me/push-device/test': () => undefined,
+};

@@ -111,8 +111,7 @@ export async function listControllerAlertPushes(
     source: alert,
     device,
     data: {
-      // Both alerts of a gate share the id, so "back online" replaces "offline".
-      notificationId: gateId,
+      notificationId: `${gateId}-${raisedAt.getTime()}`,
       expiresAt: getPushExpiry(raisedAt),
       communityId,
       gateId,

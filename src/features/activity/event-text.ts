@@ -1,0 +1,117 @@
+import { i18n } from '../../i18n';
+import type { GateEvent } from './gate-event';
+
+const t = i18n.getFixedT('en', 'activity');
+
+type ReasonTexts = Partial<
+  Record<string, { label: string; explanation: string }>
+>;
+
+export interface EventText {
+  title: string;
+  /** Whose event it is, how the gate opened, or why it stayed closed. */
+  summary: string;
+}
+
+/** Returns null for an event that opened the gate. */
+export function describeReason(
+  event: GateEvent,
+): { label: string; explanation: string } | null {
+  if (event.result === 'opened') {
+    return null;
+  }
+  if (event.result === 'failed') {
+    const failure = event.reason === 'timed_out' ? 'timedOut' : 'fault';
+    return t(`failureReasons.${failure}`, { returnObjects: true });
+  }
+  const reasonTexts: ReasonTexts = t(
+    event.passId === null ? 'codeDenialReasons' : 'passDenialReasons',
+    { returnObjects: true },
+  );
+  return (
+    reasonTexts[event.reason ?? ''] ??
+    t('otherDenialReason', { returnObjects: true })
+  );
+}
+
+function formatUnit({ unit }: GateEvent): string | null {
+  return unit ? t('unit', { unit }) : null;
+}
+
+function describeResidentEntry(
+  event: GateEvent,
+  type: 'app_open' | 'resident_scan',
+): EventText {
+  const method = t(`events.${type}.method`);
+  if (event.isOwn) {
+    return { title: t(`events.${type}.own`), summary: method };
+  }
+  return {
+    title: t(`events.${type}.other`, {
+      name: event.actorName ?? t('anonymousResident'),
+    }),
+    summary: formatUnit(event) ?? method,
+  };
+}
+
+function describeGuestEntry(event: GateEvent): EventText {
+  const title = t('events.guest_scan.title', {
+    name: event.guestName ?? t('anonymousGuest'),
+  });
+  if (event.isOwn) {
+    return { title, summary: t('events.guest_scan.ownGuest') };
+  }
+  const host = formatUnit(event) ?? event.actorName;
+  return {
+    title,
+    summary: host
+      ? t('events.guest_scan.guestOf', { host })
+      : t('events.guest_scan.method'),
+  };
+}
+
+function getDenialTitle({ guestName, actorName, isOwn }: GateEvent): string {
+  if (isOwn && guestName === null) {
+    return t('events.denied_scan.own');
+  }
+  const name = guestName ?? actorName;
+  return name === null
+    ? t('events.denied_scan.anonymous')
+    : t('events.denied_scan.other', { name });
+}
+
+function describeFailure(event: GateEvent): EventText {
+  const requester = event.isOwn
+    ? t('events.app_open.method')
+    : (formatUnit(event) ?? event.actorName);
+  return {
+    title:
+      event.reason === 'timed_out'
+        ? t('events.command_failed.timedOut')
+        : t('events.command_failed.fault'),
+    summary: requester ?? t('events.command_failed.controller'),
+  };
+}
+
+/** Words an event for its viewer. A name is null when it is redacted or its account is deleted. */
+export function describeEvent(event: GateEvent): EventText {
+  switch (event.type) {
+    case 'app_open':
+    case 'resident_scan':
+      return describeResidentEntry(event, event.type);
+    case 'guest_scan':
+      return describeGuestEntry(event);
+    case 'denied_scan':
+      return {
+        title: getDenialTitle(event),
+        summary: describeReason(event)?.label ?? '',
+      };
+    case 'command_failed':
+      return describeFailure(event);
+    case 'manual':
+      return {
+        title: t('events.manual.title'),
+        summary: t('events.manual.method'),
+      };
+  }
+}

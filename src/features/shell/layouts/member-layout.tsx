@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 
 import { useAccess } from '../../../session';
+import { EventStreamConnection } from '../../activity/components/event-stream-connection';
 
 export function MemberLayout(): ReactElement | null {
   const { membership } = useAccess();
@@ -12,6 +13,7 @@ export function MemberLayout(): ReactElement | null {
   return (
     // The key discards every screen's state when the community changes.
     <Fragment key={membership.id}>
+      <EventStreamConnection />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={membership.role === 'manager'}>

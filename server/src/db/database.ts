@@ -7,7 +7,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from '../logger.js';
 
-const POOL_SIZE = 20;
+const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../services';
 import { createThemedStyles, spacing } from '../theme';
 import { Button } from './button';
 import { OfflineBanner } from './offline-banner';
@@ -37,6 +38,12 @@ export function FullScreenCode({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const codeSize = Math.min(MAX_CODE_SIZE, width - 2 * spacing.screenEdge);
+  const { display } = useServices();
+
+  useEffect(
+    () => (isVisible ? display.maximizeBrightness() : undefined),
+    [display, isVisible],
+  );
 
   return (
     <Modal

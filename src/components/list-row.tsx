@@ -17,6 +17,8 @@ interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** A third, smaller line. */
+  footnote?: string;
   /** An `IconTile` or `Avatar`. */
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
@@ -36,6 +38,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleColor = 'textSecondary',
+  footnote,
   leading,
   value,
   trailing,
@@ -63,6 +66,11 @@ export function ListRow({
             {subtitle ? (
               <Text variant="caption" color={subtitleColor}>
                 {subtitle}
+              </Text>
+            ) : null}
+            {footnote ? (
+              <Text variant="footnote" color="textSecondary">
+                {footnote}
               </Text>
             ) : null}
           </View>

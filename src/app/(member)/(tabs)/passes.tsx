@@ -1,0 +1,1 @@
+export { PassListScreen as default } from '../../../features/passes/screens/pass-list-screen';

@@ -1,0 +1,1 @@
+export { EditPassScreen as default } from '../../../../features/passes/screens/edit-pass-screen';

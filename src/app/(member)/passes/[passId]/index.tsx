@@ -1,0 +1,1 @@
+export { PassDetailScreen as default } from '../../../../features/passes/screens/pass-detail-screen';

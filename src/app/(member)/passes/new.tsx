@@ -1,0 +1,1 @@
+export { CreatePassScreen as default } from '../../../features/passes/screens/create-pass-screen';

@@ -1,0 +1,1 @@
+export { PassLinkScreen as default } from '../../features/passes/screens/pass-link-screen';

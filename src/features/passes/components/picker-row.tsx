@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { IconButton, ListRow, PressableScale, Text } from '../../../components';
+import { type DateTimePickerProps, useServices } from '../../../services';
+import { createThemedStyles, minHeights, spacing } from '../../../theme';
+
+interface PickerRowProps extends Pick<
+  DateTimePickerProps,
+  'title' | 'mode' | 'value' | 'timeZone'
+> {
+  valueText: string;
+  subtitle?: string;
+  error?: string;
+  onChange: (value: Date) => void;
+  resetAction?: { label: string; onPress: () => void };
+}
+
+/** A row whose value opens the platform's date or time picker. */
+export function PickerRow({
+  valueText,
+  subtitle,
+  error,
+  onChange,
+  resetAction,
+  ...pickerProps
+}: PickerRowProps): ReactElement {
+  const { t } = useTranslation('passes');
+  const styles = useStyles();
+  const { DateTimePicker } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { title } = pickerProps;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function confirmValue(value: Date): void {
+    setIsPickerOpen(false);
+    onChange(value);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        footnote={subtitle}
+        error={error}
+        trailing={
+          <View style={styles.controls}>
+            {resetAction && (
+              <IconButton
+                icon="arrow-undo-outline"
+                variant="plain"
+                {...resetAction}
+              />
+            )}
+            <PressableScale
+              aria-label={t('form.pickerLabel', { title, value: valueText })}
+              onPress={openPicker}
+              style={styles.touchTarget}
+            >
+              <View
+                style={[styles.value, Boolean(error) && styles.invalidValue]}
+              >
+                <Text
+                  variant="captionStrong"
+                  color={error ? 'danger' : 'text'}
+                  align="center"
+                >
+                  {valueText}
+                </Text>
+              </View>
+            </PressableScale>
+          </View>
+        }
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          {...pickerProps}
+          onConfirm={confirmValue}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  controls: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center' },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: minHeights.touchTarget,
+    justifyContent: 'center',
+  },
+  value: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: 10,
+    backgroundColor: colors.surfaceMuted,
+  },
+  invalidValue: { backgroundColor: colors.dangerTint },
+}));

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { useMembership } from '../../../session';
+import { spacing } from '../../../theme';
+import type { GuestPass } from '../pass-state';
+import { formatTicketTime } from '../pass-text';
+import { formatSchedule } from '../schedule';
+
+function TicketFact({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <View accessible style={styles.fact}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="captionStrong">{value}</Text>
+    </View>
+  );
+}
+
+interface TicketFactsProps {
+  pass: GuestPass;
+  /** A pass without a code shows the uses it had instead of those it has left. */
+  hasCode: boolean;
+}
+
+export function TicketFacts({ pass, hasCode }: TicketFactsProps): ReactElement {
+  const { t } = useTranslation('passes');
+  const { timezone } = useMembership().community;
+  const { maxUses, usedCount } = pass;
+
+  return (
+    <View style={styles.facts}>
+      <View style={styles.row}>
+        <TicketFact
+          label={t('ticket.starts')}
+          value={formatTicketTime(pass.startsAt, timezone, { hasZone: false })}
+        />
+        <TicketFact
+          label={t('ticket.expires')}
+          value={formatTicketTime(pass.expiresAt, timezone, { hasZone: true })}
+        />
+        {hasCode ? (
+          <TicketFact
+            label={t('ticket.usesLeft')}
+            value={
+              maxUses === null
+                ? t('unlimited')
+                : t('ticket.countOfLimit', {
+                    count: maxUses - usedCount,
+                    maxUses,
+                  })
+            }
+          />
+        ) : (
+          <TicketFact
+            label={t('ticket.used')}
+            value={
+              maxUses === null
+                ? t('useCount', { count: usedCount })
+                : t('ticket.countOfLimit', { count: usedCount, maxUses })
+            }
+          />
+        )}
+      </View>
+      {pass.schedule && (
+        <TicketFact
+          label={t('ticket.schedule')}
+          value={formatSchedule(pass.schedule)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  fact: { gap: 2 },
+});

@@ -1,0 +1,27 @@
+import {
+  keepPreviousData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { type QueryOf, useApi, usePagedQuery } from '../../../api';
+import { useMembership } from '../../../session';
+import type { GuestPass } from '../pass-state';
+import { getPassListsKey } from './query-keys';
+
+export type PassFilters = Omit<QueryOf<'/passes'>, 'cursor'>;
+
+/** Lists passes, newest first. While a search loads, the previous result stays visible. */
+export function usePassList(
+  filters: PassFilters,
+): UseInfiniteQueryResult<GuestPass[]> {
+  const api = useApi();
+  const { communityId } = useMembership();
+
+  return usePagedQuery({
+    queryKey: [...getPassListsKey(communityId), filters],
+    fetchPage: (cursor, signal) =>
+      api.get('/passes', { params: { query: { ...filters, cursor } }, signal }),
+    placeholderData: filters.search ? keepPreviousData : undefined,
+    meta: { isPersisted: !filters.search },
+  });
+}

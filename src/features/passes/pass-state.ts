@@ -1,0 +1,47 @@
+import type { Schemas } from '../../api';
+
+export type GuestPass = Schemas['GuestPass'];
+export type WeeklySchedule = NonNullable<GuestPass['schedule']>;
+
+/** The server's status, with `active` split by what a scan would do now. */
+export type PassState = GuestPass['status'] | 'upcoming' | 'paused';
+
+/** Compares `expiresAt` with `now`, since a cached pass can expire while it is shown. */
+export function getPassState(pass: GuestPass, now: Date): PassState {
+  if (pass.status !== 'active') {
+    return pass.status;
+  }
+  if (now >= new Date(pass.expiresAt)) {
+    return 'expired';
+  }
+  if (pass.isHostSuspended) {
+    return 'paused';
+  }
+  return now < new Date(pass.startsAt) ? 'upcoming' : 'active';
+}
+
+export function isEndedState(
+  state: PassState,
+): state is 'expired' | 'exhausted' | 'revoked' {
+  return state === 'expired' || state === 'exhausted' || state === 'revoked';
+}
+
+export function isScannableState(
+  state: PassState,
+): state is 'active' | 'upcoming' {
+  return state === 'active' || state === 'upcoming';
+}
+
+/** Orders the Active list by section: valid now, upcoming (soonest first), paused. */
+export function sortActivePasses(passes: GuestPass[], now: Date): GuestPass[] {
+  const filterByState = (state: PassState): GuestPass[] =>
+    passes.filter((pass) => getPassState(pass, now) === state);
+
+  return [
+    ...filterByState('active'),
+    ...filterByState('upcoming').sort(
+      (left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt),
+    ),
+    ...filterByState('paused'),
+  ];
+}

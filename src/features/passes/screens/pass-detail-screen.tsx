@@ -1,0 +1,142 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOffline } from '../../../api';
+import {
+  Avatar,
+  Button,
+  FullScreenCode,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ScreenScrollView,
+  StackScreen,
+  TextButton,
+} from '../../../components';
+import { useMembership, useServerNow } from '../../../session';
+import { createThemedStyles, spacing } from '../../../theme';
+import { isPassUnavailable, PassFallback } from '../components/pass-fallback';
+import { DeletePassButton, RevokePassButton } from '../components/pass-removal';
+import { PassTicket } from '../components/pass-ticket';
+import { ShareActions } from '../components/share-actions';
+import { usePass } from '../hooks/use-pass';
+import {
+  getPassState,
+  type GuestPass,
+  isEndedState,
+  isScannableState,
+} from '../pass-state';
+import { formatHost } from '../pass-text';
+
+const CLOCK_INTERVAL_MS = 5_000;
+
+interface PassDetailProps {
+  pass: GuestPass;
+  refetchPass: () => Promise<unknown>;
+}
+
+function PassDetail({ pass, refetchPass }: PassDetailProps): ReactElement {
+  const { t } = useTranslation('passes');
+  const styles = useStyles();
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const membership = useMembership();
+  const ticketRef = useRef<View>(null);
+  const [isCodeFullScreen, setIsCodeFullScreen] = useState(false);
+
+  const state = getPassState(pass, useServerNow(CLOCK_INTERVAL_MS));
+  const isEnded = isEndedState(state);
+  const hasCode = isScannableState(state);
+  const isOwnPass = pass.membershipId === membership.id;
+
+  return (
+    <StackScreen
+      title={t('detail.title')}
+      offlineDetail={hasCode ? t('detail.offlineDetail') : undefined}
+      action={
+        pass.isEditable &&
+        !isEnded && (
+          <TextButton
+            label={t('detail.edit')}
+            isDisabled={isOffline}
+            onPress={() => router.push(`/passes/${pass.id}/edit`)}
+          />
+        )
+      }
+    >
+      <ScreenScrollView onRefresh={refetchPass}>
+        <View ref={ticketRef} collapsable={false} style={styles.sharedImage}>
+          <PassTicket
+            pass={pass}
+            state={state}
+            onCodePress={() => setIsCodeFullScreen(true)}
+          />
+        </View>
+        {hasCode && <ShareActions pass={pass} ticketRef={ticketRef} />}
+        {isEnded && (
+          <Button
+            label={t('detail.inviteAgain')}
+            icon="refresh"
+            isDisabled={isOffline}
+            onPress={() => router.push(`/passes/new?copyOf=${pass.id}`)}
+          />
+        )}
+        {(!isOwnPass || pass.note !== null) && (
+          <ListGroup>
+            {!isOwnPass && (
+              <ListRow
+                title={formatHost(pass)}
+                subtitle={t('detail.host')}
+                leading={<Avatar name={pass.hostName ?? ''} />}
+              />
+            )}
+            {pass.note !== null && (
+              <ListRow
+                title={pass.note}
+                subtitle={t('detail.noteCaption')}
+                leading={<IconTile icon="document-text-outline" />}
+              />
+            )}
+          </ListGroup>
+        )}
+        {isEnded ? (
+          <DeletePassButton pass={pass} />
+        ) : (
+          <RevokePassButton pass={pass} />
+        )}
+      </ScreenScrollView>
+      <FullScreenCode
+        isVisible={isCodeFullScreen && hasCode}
+        onClose={() => setIsCodeFullScreen(false)}
+        value={pass.qrPayload}
+        title={pass.guestName}
+        subtitle={t('ticket.label', {
+          communityName: membership.community.name,
+        })}
+      />
+    </StackScreen>
+  );
+}
+
+export function PassDetailScreen(): ReactElement {
+  const { t } = useTranslation('passes');
+  const { passId } = useLocalSearchParams<{ passId: string }>();
+  const query = usePass(passId);
+
+  return query.data && !isPassUnavailable(query.error) ? (
+    <PassDetail pass={query.data} refetchPass={query.refetch} />
+  ) : (
+    <PassFallback title={t('detail.title')} query={query} />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Gives the image an opaque margin, which the negative margin removes from the layout.
+  sharedImage: {
+    margin: -spacing.sm,
+    padding: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -9,10 +9,13 @@ const loopbackAddresses = new BlockList();
 loopbackAddresses.addSubnet('127.0.0.0', 8);
 loopbackAddresses.addAddress('::1', 'ipv6');
 
+export function isLoopbackAddress(address: string): boolean {
+  return loopbackAddresses.check(address, isIPv6(address) ? 'ipv6' : 'ipv4');
+}
+
 /** The API port is open to the network for phones; the /dev routes are not. */
 const requireLoopbackCaller: RequestHandler = (request, response, next) => {
-  const address = request.socket.remoteAddress ?? '';
-  if (loopbackAddresses.check(address, isIPv6(address) ? 'ipv6' : 'ipv4')) {
+  if (isLoopbackAddress(request.socket.remoteAddress ?? '')) {
     next();
   } else {
     response

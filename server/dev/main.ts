@@ -53,7 +53,6 @@ async function runDevServer(): Promise<void> {
       settings: {
         publicUrl: config.publicUrl,
         trustProxyHops: 0,
-        appDownloadUrl: undefined,
         appLinks: {},
       },
       db,

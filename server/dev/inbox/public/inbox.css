@@ -61,7 +61,7 @@ section {
 
 iframe {
   width: 100%;
-  height: 40rem;
+  height: 36rem;
 }
 
 summary {

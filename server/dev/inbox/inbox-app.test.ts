@@ -1,0 +1,33 @@
+import supertest from 'supertest';
+import { expect, it } from 'vitest';
+import { createInboxApp } from './inbox-app.js';
+import { createInbox, recordMail } from './inbox.js';
+
+const mail = {
+  to: 'dana@example.org',
+  subject: 'First',
+  text: 'Hello',
+  html: '<p>Hello</p>',
+};
+
+it('lists mail as JSON, newest first', async () => {
+  const inbox = createInbox();
+  recordMail(inbox, mail);
+  recordMail(inbox, { ...mail, subject: 'Second' });
+
+  const { body } = await supertest(createInboxApp(inbox)).get('/messages');
+
+  expect(body).toMatchObject({
+    mails: [{ subject: 'Second' }, mail],
+    pushes: [],
+  });
+});
+
+it('shows a subject as text', async () => {
+  const inbox = createInbox();
+  recordMail(inbox, { ...mail, subject: '<u>Cedar Ridge' });
+
+  const { text } = await supertest(createInboxApp(inbox)).get('/');
+
+  expect(text).toContain('<strong>&lt;u&gt;Cedar Ridge</strong>');
+});

@@ -52,7 +52,7 @@
 }
 
 .intro-mark {
-  margin: clamp(16px, 8vh, 88px) 0 14px;
+  margin: clamp(12px, 5vh, 64px) 0 14px;
 }
 
 .intro:has(.intro-mark) {

@@ -7,9 +7,10 @@
 
 .ticket-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 12px;
+  gap: 8px 12px;
   padding: 16px;
   border-radius: 23px 23px 0 0;
 }
@@ -67,12 +68,17 @@
 
 .ticket-details {
   position: relative;
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 12px 10px;
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
   padding: 16px;
   border-top: 2px dashed var(--border);
+}
+
+@media (min-width: 22.5rem) {
+  .ticket-details {
+    grid-template-columns: 1fr 1fr auto;
+  }
 }
 
 /* The notches at the ends of the perforation. */
@@ -98,10 +104,16 @@
 
 .ticket-details dd {
   margin-top: 2px;
-  font-size: 0.875rem;
+  font-size: 0.9375rem;
   font-weight: 600;
 }
 
+.ticket-details dd + dd {
+  margin-top: 0;
+  font-size: 0.875rem;
+  font-weight: 400;
+}
+
 .ticket-schedule {
-  flex-basis: 100%;
+  grid-column: 1 / -1;
 }

@@ -1,9 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 
-export const viewsDirectory = fileURLToPath(
-  new URL('../../views', import.meta.url),
-);
+const viewsDirectory = fileURLToPath(new URL('../../views', import.meta.url));
 
 const eta = new Eta({ views: viewsDirectory, cache: true });
 

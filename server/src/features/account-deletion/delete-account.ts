@@ -1,0 +1,96 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Queryable } from '../../db/database.js';
+import {
+  communities,
+  gateEvents,
+  guestPasses,
+  memberships,
+  signInCodes,
+  users,
+  type Membership,
+  type User,
+} from '../../db/schema/index.js';
+import type { Context } from '../../dependencies.js';
+import {
+  assertNotLastManager,
+  lockCommunity,
+} from '../memberships/last-manager.js';
+
+/**
+ * Deletes the user and anonymizes their events. Foreign keys cascade to their
+ * sessions, devices, preferences and resident passes, and clear the events'
+ * references, from which names are read.
+ */
+export async function deleteAccount(
+  { db }: Context,
+  user: User,
+): Promise<void> {
+  await db.transaction(async (transaction) => {
+    // A fixed lock order keeps two deletions from deadlocking.
+    const currentMemberships = await transaction
+      .select()
+      .from(memberships)
+      .where(
+        and(
+          eq(memberships.userId, user.id),
+          inArray(memberships.status, ['active', 'suspended']),
+        ),
+      )
+      .orderBy(memberships.communityId);
+    for (const membership of currentMemberships) {
+      await leaveCommunity(transaction, membership);
+    }
+
+    // A scan locks the pass and then the user, so this takes the same order.
+    // The lock on the user keeps a new event from following the update below.
+    await transaction
+      .delete(guestPasses)
+      .where(eq(guestPasses.createdBy, user.id));
+    await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('update');
+    await transaction
+      .update(gateEvents)
+      .set({ unit: null })
+      .where(eq(gateEvents.actorUserId, user.id));
+
+    // Invites and sign-in codes hold the email address without a foreign key.
+    await transaction
+      .delete(memberships)
+      .where(eq(memberships.email, user.email));
+    await transaction
+      .delete(signInCodes)
+      .where(eq(signInCodes.email, user.email));
+    await transaction.delete(users).where(eq(users.id, user.id));
+  });
+}
+
+/** Deletes the community if no other member remains; throws last_manager if no manager would. */
+async function leaveCommunity(
+  transaction: Queryable,
+  membership: Membership,
+): Promise<void> {
+  await lockCommunity(transaction, membership.communityId);
+  // Pending invites are locked too, so that none is accepted after the check.
+  const otherMemberships = await transaction
+    .select({ status: memberships.status })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.communityId, membership.communityId),
+        ne(memberships.id, membership.id),
+        ne(memberships.status, 'removed'),
+      ),
+    )
+    .for('no key update');
+
+  if (otherMemberships.every(({ status }) => status === 'invited')) {
+    await transaction
+      .delete(communities)
+      .where(eq(communities.id, membership.communityId));
+  } else {
+    await assertNotLastManager(transaction, membership);
+  }
+}

@@ -50,9 +50,9 @@ export function createAppleWalletSigner(
           organizationName: content.communityName,
           description: `${content.communityName} gate pass`,
           logoText: content.communityName,
-          backgroundColor: 'rgb(22, 24, 29)',
-          foregroundColor: 'rgb(241, 245, 249)',
-          labelColor: 'rgb(255, 138, 80)',
+          backgroundColor: 'rgb(212, 62, 0)',
+          foregroundColor: 'rgb(255, 255, 255)',
+          labelColor: 'rgb(255, 255, 255)',
           sharingProhibited: true,
         },
       );

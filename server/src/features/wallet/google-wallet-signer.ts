@@ -45,7 +45,7 @@ export function createGoogleWalletSigner({
         cardTitle: createLocalizedString(content.communityName, MAX_NAME_BYTES),
         header: createLocalizedString(content.residentName, MAX_NAME_BYTES),
         subheader: createLocalizedString(subheader, MAX_UNIT_BYTES),
-        hexBackgroundColor: '#16181d',
+        hexBackgroundColor: '#d43e00',
         logo: { sourceUri: { uri: logoUrl } },
         barcode: {
           type: 'QR_CODE',

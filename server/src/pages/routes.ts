@@ -11,6 +11,7 @@ import { createAppLinkRouter } from '../features/app-links/association-files.js'
 import { APP_URL_SCHEME } from '../features/hosted-sign-in/schemas.js';
 import { createSignInPageRouter } from '../features/hosted-sign-in/sign-in-page.js';
 import { createVisitorPageRouter } from '../features/visitor-page/visitor-page.js';
+import { createWalletPageRouter } from '../features/wallet/page-routes.js';
 import { toApiError } from '../http/error-handler.js';
 import type { Logger } from '../logger.js';
 import { createAssetRouter } from './assets.js';
@@ -42,6 +43,7 @@ export function createPageRouter(context: Context): Router {
       createVisitorPageRouter(context),
       createSignInPageRouter(context),
       createDeletionPageRouter(context),
+      createWalletPageRouter(context),
     )
     .get('/privacy', (_request, response) => sendPage(response, 'privacy'))
     .use(sendNotFoundPage)

@@ -4,11 +4,7 @@ import { Hex, HmacSHA1, Latin1 } from 'crypto-es';
 export const TOTP_STEP_MS = 30_000;
 const TOTP_DIGIT_COUNT = 6;
 
-export function getTotpStep(timeMs: number): number {
-  return Math.floor(timeMs / TOTP_STEP_MS);
-}
-
-/** Computes the RFC 6238 code (HMAC-SHA1) of a base64 `secret` at `step`. */
+/** Computes the RFC 6238 code (HMAC-SHA1) of a base64 `secret`; `step` counts periods since the epoch. */
 export function computeTotp(secret: string, step: number): string {
   // crypto-es encodes a string key as UTF-8, which corrupts bytes above 0x7f.
   const key = Latin1.parse(decode(secret));

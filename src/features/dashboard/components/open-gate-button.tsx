@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
+
+import { Icon, type IconName, PressableScale, Text } from '../../../components';
+import { type ColorName, radii, spacing, useTheme } from '../../../theme';
+import type { OpenPhase } from '../hooks/use-open-gate';
+import { ButtonHalo, HALO_WIDTH, ProgressArc } from './button-halo';
+
+export const OPEN_BUTTON_SIZE = 148;
+/** The button and its labels scale together, up to the width of a small phone. */
+const MAX_FONT_SCALE = 1.35;
+
+interface Appearance {
+  icon: IconName;
+  /** The gradient's top and bottom. The labels sit on the bottom color. */
+  fill: [top: ColorName, bottom: ColorName];
+  label: ColorName;
+}
+
+const activeAppearance: Appearance = {
+  icon: 'lock-open',
+  fill: ['brand', 'primary'],
+  label: 'onFill',
+};
+
+const appearanceByPhase: Record<OpenPhase, Appearance> = {
+  idle: activeAppearance,
+  opening: activeAppearance,
+  opened: {
+    icon: 'checkmark',
+    fill: ['successFill', 'successFill'],
+    label: 'onFill',
+  },
+  failed: {
+    icon: 'close',
+    fill: ['dangerTint', 'dangerTint'],
+    label: 'danger',
+  },
+  unanswered: {
+    icon: 'cloud-offline-outline',
+    fill: ['warningTint', 'warningTint'],
+    label: 'warning',
+  },
+};
+
+const offlineAppearance: Appearance = {
+  icon: 'lock-open',
+  fill: ['surfaceMuted', 'surfaceMuted'],
+  label: 'textSecondary',
+};
+
+interface OpenGateButtonProps {
+  phase: OpenPhase;
+  gateName: string;
+  isOffline: boolean;
+  onPress: () => void;
+}
+
+export function OpenGateButton({
+  phase,
+  gateName,
+  isOffline,
+  onPress,
+}: OpenGateButtonProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size =
+    OPEN_BUTTON_SIZE * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const isIdle = phase === 'idle';
+  const appearance =
+    isIdle && isOffline ? offlineAppearance : appearanceByPhase[phase];
+  const [topColor, bottomColor] = appearance.fill;
+  const stateLabel = t(`open.${phase}`);
+  const labelProps = {
+    color: appearance.label,
+    align: 'center',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+
+  return (
+    <View style={[styles.container, { height: size + 2 * HALO_WIDTH }]}>
+      <ButtonHalo buttonSize={size} color={colors[topColor]} />
+      {phase === 'opening' && (
+        <ProgressArc buttonSize={size} color={colors.brand} />
+      )}
+      <PressableScale
+        aria-label={t('open.buttonLabel', { state: stateLabel, gateName })}
+        aria-busy={phase === 'opening'}
+        disabled={!isIdle || isOffline}
+        hitSlop={HALO_WIDTH / 2}
+        onPress={() => onPress()}
+        style={[styles.button, { width: size, height: size }]}
+      >
+        <Svg
+          aria-hidden
+          width={size}
+          height={size}
+          style={StyleSheet.absoluteFill}
+        >
+          <Defs>
+            <LinearGradient id="fill" x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={colors[topColor]} />
+              <Stop offset={0.55} stopColor={colors[bottomColor]} />
+            </LinearGradient>
+          </Defs>
+          <Circle cx={size / 2} cy={size / 2} r={size / 2} fill="url(#fill)" />
+        </Svg>
+        <Icon name={appearance.icon} size={34} color={appearance.label} />
+        <Text {...labelProps} variant="heading" style={styles.stateLabel}>
+          {stateLabel}
+        </Text>
+        <Text {...labelProps} variant="captionMedium" style={styles.gateName}>
+          {gateName}
+        </Text>
+      </PressableScale>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.xs,
+    borderRadius: radii.full,
+  },
+  stateLabel: { marginTop: spacing.xs, fontSize: 19 },
+  gateName: { maxWidth: '74%' },
+});

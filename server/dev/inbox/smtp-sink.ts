@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../../src/mail/mail-sender.js';
 import { LOOPBACK_HOST } from '../config.js';
 
-export interface SmtpSink {
+interface SmtpSink {
   smtpUrl: string;
   stop(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 /* Tokens and text styles. The values are the app's, from src/theme. */
 
 :root {
-  color-scheme: light dark;
+  color-scheme: light;
   --background: #f6f7f9;
   --surface: #ffffff;
   --surface-muted: #eceef2;
@@ -28,6 +28,7 @@
 /* Limited to screens, so that a pass prints dark on white in either theme. */
 @media screen and (prefers-color-scheme: dark) {
   :root {
+    color-scheme: dark;
     --background: #0c0d10;
     --surface: #16181d;
     --surface-muted: #22252c;

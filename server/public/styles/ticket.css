@@ -68,17 +68,11 @@
 
 .ticket-details {
   position: relative;
-  display: grid;
-  grid-template-columns: 1fr 1fr;
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
   padding: 16px;
   border-top: 2px dashed var(--border);
-}
-
-@media (min-width: 22.5rem) {
-  .ticket-details {
-    grid-template-columns: 1fr 1fr auto;
-  }
 }
 
 /* The notches at the ends of the perforation. */
@@ -114,6 +108,10 @@
   font-weight: 400;
 }
 
+.ticket-date {
+  flex: 1 0 6.25rem;
+}
+
 .ticket-schedule {
-  grid-column: 1 / -1;
+  flex-basis: 100%;
 }

@@ -4,10 +4,9 @@ import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import helmet from 'helmet';
 
+const require = createRequire(import.meta.url);
 const publicDirectory = fileURLToPath(new URL('../../public', import.meta.url));
-const fontDirectory = dirname(
-  createRequire(import.meta.url).resolve('@fontsource-variable/inter'),
-);
+const fontDirectory = dirname(require.resolve('@fontsource-variable/inter'));
 
 /** Serves public/ and the Inter typeface under /assets. */
 export function createAssetRouter(): Router {

@@ -10,7 +10,7 @@ import {
 import { ApiError, parseInput } from '../http/api-error.js';
 import { sendPage } from './send-page.js';
 
-export type EmailCodeInput = z.output<typeof verifyCodeSchema>;
+type EmailCodeInput = z.output<typeof verifyCodeSchema>;
 
 interface EmailCodeFlow {
   templateName: string;

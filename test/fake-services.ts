@@ -157,6 +157,7 @@ export function createFakeServices({ fetch }: Pick<Services, 'fetch'>) {
     },
     browser: {
       openUrl: jest.fn<BrowserService['openUrl']>(async () => {}),
+      openPage: jest.fn<BrowserService['openPage']>(async () => {}),
       openAuthSession: jest.fn<BrowserService['openAuthSession']>(
         async () => null,
       ),

@@ -11,11 +11,14 @@ function readPopupUrl(popup: Window): string | null {
   }
 }
 
+function openTab(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+  return Promise.resolve();
+}
+
 export const browser: BrowserService = {
-  openUrl(url) {
-    window.open(url, '_blank', 'noopener');
-    return Promise.resolve();
-  },
+  openUrl: openTab,
+  openPage: openTab,
 
   openAuthSession(url, redirectUri) {
     const popup = window.open(url, 'sign-in', 'width=420,height=720');

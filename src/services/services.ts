@@ -104,6 +104,8 @@ export interface FilePickerService {
 export interface BrowserService {
   /** Hands `url` to the system, which picks the browser or app that opens it. */
   openUrl: (url: string) => Promise<void>;
+  /** Shows `url` in the in-app browser, even when it is a link to this app. */
+  openPage: (url: string) => Promise<void>;
   /** Resolves with the callback URL, or null when the user cancels. */
   openAuthSession: (url: string, redirectUri: string) => Promise<string | null>;
 }

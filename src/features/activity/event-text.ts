@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { formatUnit } from '../community-switcher/format-membership';
 import type { GateEvent } from './gate-event';
 
 const t = i18n.getFixedT('en', 'activity');
@@ -34,8 +35,8 @@ export function describeReason(
   );
 }
 
-function formatUnit({ unit }: GateEvent): string | null {
-  return unit ? t('unit', { unit }) : null;
+export function formatEventUnit({ unit }: GateEvent): string | null {
+  return unit ? formatUnit(unit) : null;
 }
 
 function describeResidentEntry(
@@ -50,7 +51,7 @@ function describeResidentEntry(
     title: t(`events.${type}.other`, {
       name: event.actorName ?? t('anonymousResident'),
     }),
-    summary: formatUnit(event) ?? method,
+    summary: formatEventUnit(event) ?? method,
   };
 }
 
@@ -61,7 +62,7 @@ function describeGuestEntry(event: GateEvent): EventText {
   if (event.isOwn) {
     return { title, summary: t('events.guest_scan.ownGuest') };
   }
-  const host = formatUnit(event) ?? event.actorName;
+  const host = formatEventUnit(event) ?? event.actorName;
   return {
     title,
     summary: host
@@ -83,7 +84,7 @@ function getDenialTitle({ guestName, actorName, isOwn }: GateEvent): string {
 function describeFailure(event: GateEvent): EventText {
   const requester = event.isOwn
     ? t('events.app_open.method')
-    : (formatUnit(event) ?? event.actorName);
+    : (formatEventUnit(event) ?? event.actorName);
   return {
     title:
       event.reason === 'timed_out'

@@ -1,11 +1,14 @@
 import { openURL } from 'expo-linking';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 
 import type { BrowserService } from '../services';
 
 export const browser: BrowserService = {
   async openUrl(url) {
     await openURL(url);
+  },
+  async openPage(url) {
+    await openBrowserAsync(url);
   },
   async openAuthSession(url, redirectUri) {
     const result = await openAuthSessionAsync(url, redirectUri, {

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '../../../api';
+import { Pill } from '../../../components';
+import type { Tone } from '../../../theme';
+import { type StreamStatus, useStreamStatus } from '../stream/stream-status';
+
+const statusTones: Record<StreamStatus, Tone> = {
+  connecting: 'neutral',
+  live: 'success',
+  reconnecting: 'warning',
+};
+
+/** Empty while offline, when the screen's banner states it. */
+export function StreamStatusPill(): ReactElement | null {
+  const { t } = useTranslation('activity');
+  const status = useStreamStatus();
+
+  return useIsOffline() ? null : (
+    <Pill label={t(`streamStatus.${status}`)} tone={statusTones[status]} />
+  );
+}

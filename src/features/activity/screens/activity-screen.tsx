@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, PagedList, TabScreen } from '../../../components';
+import { useMembership, useServerNow } from '../../../session';
+import { EventRow } from '../components/event-row';
+import { ExportButton } from '../components/export-button';
+import { FilterBar } from '../components/filter-bar';
+import { StreamStatusPill } from '../components/stream-status-pill';
+import { createDayTitleFormatter } from '../day-titles';
+import { hasActiveFilter, toEventFilters } from '../filter-selection';
+import { useEventList } from '../hooks/use-event-list';
+import { useFilterSelection } from '../hooks/use-filter-selection';
+
+const DAY_CHECK_INTERVAL_MS = 60_000;
+
+export function ActivityScreen(): ReactElement {
+  const { t } = useTranslation('activity');
+  const { role, community } = useMembership();
+  const now = useServerNow(DAY_CHECK_INTERVAL_MS);
+  const [selection, setSelection] = useFilterSelection();
+  const filters = toEventFilters(selection, community.timezone, now);
+  const query = useEventList(filters);
+  const events = query.data ?? [];
+  const formatDayTitle = createDayTitleFormatter(community.timezone, now);
+
+  const emptyState = hasActiveFilter(selection) ? (
+    <EmptyState
+      icon="funnel-outline"
+      tone="neutral"
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={{ label: t('noMatch.action'), onPress: () => setSelection({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon="time-outline"
+      title={t('empty.title')}
+      message={t(`empty.${role}`)}
+    />
+  );
+
+  return (
+    <TabScreen
+      title={t('title')}
+      actions={
+        <>
+          <StreamStatusPill />
+          {role === 'manager' && (
+            <ExportButton
+              selection={selection}
+              filters={filters}
+              hasEvents={events.length > 0}
+            />
+          )}
+        </>
+      }
+      controls={<FilterBar selection={selection} onChange={setSelection} />}
+    >
+      <PagedList
+        // The key resets the scroll position when the filters change.
+        key={JSON.stringify(filters)}
+        query={query}
+        items={events}
+        renderItem={(event) => <EventRow event={event} isGroupedByDay />}
+        getSectionTitle={(event) => formatDayTitle(event.at)}
+        emptyState={emptyState}
+      />
+    </TabScreen>
+  );
+}

@@ -4,18 +4,17 @@ import { z } from 'zod';
 import { SECOND_MS } from '../../clock.js';
 import type { Context } from '../../dependencies.js';
 import { enqueueJobs } from '../../jobs/jobs.js';
+import { awaitWithTimeout } from './await-with-timeout.js';
+import { getBackoffMs } from './backoff.js';
 import type { PushFailure } from './push-sender.js';
 import { pushSourceSchema, type Push } from './push.js';
 import { sendPush } from './send-push.js';
-import { awaitWithTimeout } from './await-with-timeout.js';
 
 export const RETRY_TASK = 'retry_push';
 /** The longest time for which a pending send occupies a worker of the job queue. */
 const WORKER_TIMEOUT_MS = 250;
 /** A send that is still pending after this time is made again. */
 const PENDING_SEND_TIMEOUT_MS = 30 * SECOND_MS;
-const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
-const MAX_BACKOFF_MS = 120 * SECOND_MS;
 
 export const retryPayloadSchema = z.object({
   source: pushSourceSchema,
@@ -103,15 +102,6 @@ async function enqueueRetry(
     attemptNumber: attemptNumber + 1,
   };
   await enqueueJobs(context.db, RETRY_TASK, [payload], options);
-}
-
-/** Doubles with each attempt, plus up to 25% of jitter. */
-function getBackoffMs(attemptNumber: number): number {
-  const backoffMs = Math.min(
-    INITIAL_BACKOFF_MS * 2 ** (attemptNumber - 1),
-    MAX_BACKOFF_MS,
-  );
-  return Math.round(backoffMs * (1 + Math.random() / 4));
 }
 
 function getRemainingLifetimeMs({ clock }: Context, push: Push): number {

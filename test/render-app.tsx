@@ -35,6 +35,11 @@ export async function renderApp({
     await store.persist.rehydrate();
     store.setState({ isSignedIn });
   }
+  // Disconnecting the fake network also makes the API unreachable.
+  services.network.setConnected(api.isReachable);
+  services.network.addListener((isConnected) => {
+    api.isReachable = isConnected;
+  });
   const router = renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }: PropsWithChildren) => (

@@ -106,15 +106,10 @@ export class FakeApi {
       .map((entry) => entry.request as FakeRequest<Name>);
   }
 
-  readonly fetch = async (
-    input: RequestInfo | URL,
-    init?: RequestInit,
-  ): Promise<Response> => {
+  readonly fetch = async (httpRequest: Request): Promise<Response> => {
     if (!this.isReachable) {
       throw new TypeError('fetch failed: the network is unreachable');
     }
-    const httpRequest =
-      input instanceof Request ? input : new Request(input, init);
     const { method, headers, signal } = httpRequest;
     const url = new URL(httpRequest.url);
     const { name, params } = matchOperation(method, url.pathname);

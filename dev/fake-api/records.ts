@@ -60,16 +60,21 @@ export function createMembership({
 export function createGate(
   overrides: Partial<Schemas['Gate']> = {},
 ): Schemas['Gate'] {
-  return {
-    id: createId(),
-    name: 'Main gate',
-    openSeconds: 5,
-    controller: {
+  const {
+    controller = {
       id: createId(),
       status: 'online',
       lastSeenAt: new Date().toISOString(),
       firmwareVersion: '1.0.0',
     },
+  } = overrides;
+  return {
+    id: createId(),
+    communityId: createId(),
+    name: 'Main gate',
+    openSeconds: 5,
+    controllerId: controller?.id ?? null,
+    controller,
     ...overrides,
   };
 }

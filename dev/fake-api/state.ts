@@ -41,7 +41,7 @@ export function createFakeState({
     user: createUser(),
     membership,
     memberships: [membership],
-    gates: [createGate()],
+    gates: [createGate({ communityId: membership.communityId })],
     pushPlatforms: ['ios', 'android'],
     walletPlatforms: ['apple', 'google'],
     clockOffsetMs: 0,

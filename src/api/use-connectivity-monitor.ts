@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '../services';
 import { useAnonymousApi } from './api-context';
 import { reportServerUnreachable, useIsOffline } from './connectivity';
 
@@ -15,22 +15,25 @@ const PROBE_INTERVAL_MS = 3_000;
  */
 export function useConnectivityMonitor(): void {
   const api = useAnonymousApi();
+  const { network } = useServices();
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    const appStateSubscription = AppState.addEventListener('change', (state) =>
+    const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
-    const networkSubscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected === false) {
-        reportServerUnreachable();
-      }
-    });
-    return () => {
-      appStateSubscription.remove();
-      networkSubscription.remove();
-    };
+    return () => subscription.remove();
   }, []);
+
+  useEffect(
+    () =>
+      network.addListener((isConnected) => {
+        if (!isConnected) {
+          reportServerUnreachable();
+        }
+      }),
+    [network],
+  );
 
   useEffect(() => {
     if (!isOffline) {
@@ -46,13 +49,14 @@ export function useConnectivityMonitor(): void {
         );
       }
     };
-    probeServer();
     const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
     const unsubscribeFromFocus = focusManager.subscribe(probeServer);
+    const removeNetworkListener = network.addListener(probeServer);
     return () => {
       probes.abort();
       clearInterval(timer);
       unsubscribeFromFocus();
+      removeNetworkListener();
     };
-  }, [api, isOffline]);
+  }, [api, network, isOffline]);
 }

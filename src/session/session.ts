@@ -61,10 +61,6 @@ export class Session {
 
   async restore(): Promise<void> {
     await this.store.persist.rehydrate();
-    if (!this.store.getState().isSignedIn) {
-      // The iOS keychain outlives the app, so a reinstall can find an old token.
-      await this.clearLocalData();
-    }
   }
 
   async signIn(sessionToken: string): Promise<void> {

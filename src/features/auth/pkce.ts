@@ -1,16 +1,32 @@
-import { Base64url, SHA256 } from 'crypto-es';
-import { getRandomBytes } from 'expo-crypto';
+import { encode as encodeBase64 } from 'base-64';
+
+import type { Services } from '../../services';
 
 const RANDOM_BYTE_COUNT = 32;
 
-/** 256 random bits as 64 hexadecimal digits, for a code verifier or a state. */
-export function generateRandomToken(): string {
-  return Array.from(getRandomBytes(RANDOM_BYTE_COUNT), (byte) =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
+function encodeBase64Url(bytes: Uint8Array): string {
+  return encodeBase64(String.fromCharCode(...bytes))
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '');
 }
 
-/** The S256 transformation of RFC 7636. */
-export function computeCodeChallenge(codeVerifier: string): string {
-  return SHA256(codeVerifier).toString(Base64url);
+interface PkceParameters {
+  codeVerifier: string;
+  codeChallenge: string;
+  state: string;
+}
+
+/** Generates the values of one authorization request, with the S256 method of RFC 7636. */
+export async function generatePkceParameters(
+  crypto: Services['crypto'],
+): Promise<PkceParameters> {
+  const codeVerifier = encodeBase64Url(
+    crypto.createRandomBytes(RANDOM_BYTE_COUNT),
+  );
+  return {
+    codeVerifier,
+    codeChallenge: encodeBase64Url(await crypto.computeSha256(codeVerifier)),
+    state: encodeBase64Url(crypto.createRandomBytes(RANDOM_BYTE_COUNT)),
+  };
 }

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError, useAnonymousApi } from '../../../api';
 import { useServices } from '../../../services';
 import { useSession } from '../../../session';
-import { computeCodeChallenge, generateRandomToken } from '../pkce';
+import { generatePkceParameters } from '../pkce';
 import { REDIRECT_URI } from '../redirect-uri';
 
 function getAuthorizationCode(
@@ -25,15 +25,15 @@ function getAuthorizationCode(
 export function useBrowserSignIn(): UseMutationResult<void, Error, void> {
   const api = useAnonymousApi();
   const session = useSession();
-  const { apiUrl, browser } = useServices();
+  const { apiUrl, browser, crypto } = useServices();
 
   return useMutation({
     mutationFn: async () => {
-      const codeVerifier = generateRandomToken();
-      const state = generateRandomToken();
+      const { codeVerifier, codeChallenge, state } =
+        await generatePkceParameters(crypto);
       const query = new URLSearchParams({
         redirect_uri: REDIRECT_URI,
-        code_challenge: computeCodeChallenge(codeVerifier),
+        code_challenge: codeChallenge,
         code_challenge_method: 'S256',
         state,
       });

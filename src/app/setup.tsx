@@ -1,0 +1,3 @@
+export default function EmptyRoute(): null {
+  return null;
+}

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +18,12 @@ import {
 } from '../../../components';
 import { useMembership, useServerNow } from '../../../session';
 import { createThemedStyles, spacing } from '../../../theme';
+import { NotificationPromptCard } from '../../notifications/components/notification-prompt-card';
 import { isPassUnavailable, PassFallback } from '../components/pass-fallback';
 import { DeletePassButton, RevokePassButton } from '../components/pass-removal';
 import { PassTicket } from '../components/pass-ticket';
 import { ShareActions } from '../components/share-actions';
+import { UsageHistory } from '../components/usage-history';
 import { usePass } from '../hooks/use-pass';
 import {
   getPassState,
@@ -32,15 +35,11 @@ import { formatHost } from '../pass-text';
 
 const CLOCK_INTERVAL_MS = 5_000;
 
-interface PassDetailProps {
-  pass: GuestPass;
-  refetchPass: () => Promise<unknown>;
-}
-
-function PassDetail({ pass, refetchPass }: PassDetailProps): ReactElement {
+function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
   const { t } = useTranslation('passes');
   const styles = useStyles();
   const router = useRouter();
+  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const membership = useMembership();
   const ticketRef = useRef<View>(null);
@@ -66,7 +65,11 @@ function PassDetail({ pass, refetchPass }: PassDetailProps): ReactElement {
         )
       }
     >
-      <ScreenScrollView onRefresh={refetchPass}>
+      <ScreenScrollView
+        onRefresh={() =>
+          queryClient.invalidateQueries({ queryKey: [pass.communityId] })
+        }
+      >
         <View ref={ticketRef} collapsable={false} style={styles.sharedImage}>
           <PassTicket
             pass={pass}
@@ -101,6 +104,10 @@ function PassDetail({ pass, refetchPass }: PassDetailProps): ReactElement {
             )}
           </ListGroup>
         )}
+        {isOwnPass && hasCode && (
+          <NotificationPromptCard guestName={pass.guestName} />
+        )}
+        <UsageHistory passId={pass.id} />
         {isEnded ? (
           <DeletePassButton pass={pass} />
         ) : (
@@ -126,7 +133,7 @@ export function PassDetailScreen(): ReactElement {
   const query = usePass(passId);
 
   return query.data && !isPassUnavailable(query.error) ? (
-    <PassDetail pass={query.data} refetchPass={query.refetch} />
+    <PassDetail pass={query.data} />
   ) : (
     <PassFallback title={t('detail.title')} query={query} />
   );

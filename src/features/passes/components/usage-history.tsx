@@ -1,0 +1,117 @@
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../../api';
+import {
+  Banner,
+  Button,
+  Card,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  Section,
+  Text,
+} from '../../../components';
+import { useMembership, useServerNow } from '../../../session';
+import { formatTimestamp } from '../../../time';
+import { describeReason } from '../../activity/event-text';
+import { useEventList } from '../../activity/hooks/use-event-list';
+
+const INITIAL_ROW_COUNT = 5;
+const ADDITIONAL_ROW_COUNT = 20;
+const CLOCK_INTERVAL_MS = 60_000;
+
+function UsageRow({
+  event,
+  now,
+}: {
+  event: Schemas['GateEvent'];
+  now: Date;
+}): ReactElement {
+  const { t } = useTranslation('passes');
+  const router = useRouter();
+  const { timezone } = useMembership().community;
+  const hasEntered = event.result === 'opened';
+
+  return (
+    <ListRow
+      leading={
+        hasEntered ? (
+          <IconTile icon="checkmark" tone="success" />
+        ) : (
+          <IconTile icon="close" tone="danger" />
+        )
+      }
+      title={hasEntered ? t('history.entered') : t('history.declined')}
+      subtitle={[describeReason(event)?.label, event.gateName]
+        .filter(Boolean)
+        .join(' · ')}
+      value={formatTimestamp(event.at, timezone, now)}
+      onPress={() => router.push(`/events/${event.id}`)}
+    />
+  );
+}
+
+/** The scans of one pass, newest first. The event stream keeps them current. */
+export function UsageHistory({ passId }: { passId: string }): ReactElement {
+  const { t } = useTranslation('passes');
+  const now = useServerNow(CLOCK_INTERVAL_MS);
+  const query = useEventList({ passId });
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const events = query.data;
+
+  function showMore(loadedCount: number): void {
+    const nextRowCount = rowCount + ADDITIONAL_ROW_COUNT;
+    setRowCount(nextRowCount);
+    if (nextRowCount > loadedCount && query.hasNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  function renderContent(): ReactElement {
+    if (events?.length) {
+      return (
+        <>
+          <ListGroup>
+            {events.slice(0, rowCount).map((event) => (
+              <UsageRow key={event.id} event={event} now={now} />
+            ))}
+          </ListGroup>
+          {(events.length > rowCount || query.hasNextPage) && (
+            <Button
+              variant="plain"
+              size="compact"
+              label={t('history.showMore')}
+              isBusy={query.isFetchingNextPage}
+              onPress={() => showMore(events.length)}
+            />
+          )}
+        </>
+      );
+    }
+    if (events || query.isPaused) {
+      return (
+        <Card>
+          <Text variant="caption" color="textSecondary" align="center">
+            {events ? t('history.empty') : t('history.offline')}
+          </Text>
+        </Card>
+      );
+    }
+    return query.isError ? (
+      <Banner
+        message={t('history.loadFailed')}
+        action={{
+          label: t('history.retry'),
+          onPress: () => void query.refetch(),
+        }}
+      />
+    ) : (
+      <ListSkeleton rowCount={1} />
+    );
+  }
+
+  return <Section title={t('history.title')}>{renderContent()}</Section>;
+}

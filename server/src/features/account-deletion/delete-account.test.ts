@@ -105,21 +105,29 @@ describe('DELETE /me', () => {
     ]);
   });
 
-  it('leaves no unit on the events of scans that run concurrently', async () => {
-    const { resident, manager, controller } = await createTestCommunity(server);
-    const pass = await resident.createGuestPass({ maxUses: null });
+  it.each([
+    { result: 'granted', maxUses: null },
+    { result: 'denied', maxUses: 1 },
+  ])(
+    'leaves no unit on the events of concurrent $result scans',
+    async ({ maxUses }) => {
+      const { resident, manager, controller } =
+        await createTestCommunity(server);
+      const { qrPayload } = await resident.createGuestPass({ maxUses });
+      await controller.validateScan(qrPayload);
 
-    await Promise.all([
-      ...Array.from({ length: 20 }, () =>
-        controller.post('/controller/validate', { qrPayload: pass.qrPayload }),
-      ),
-      resident.delete('/me').expect(204),
-    ]);
+      await Promise.all([
+        resident.delete('/me').expect(204),
+        ...Array.from({ length: 40 }, () =>
+          controller.post('/controller/validate', { qrPayload }),
+        ),
+      ]);
 
-    expect(await manager.listEvents()).not.toContainEqual(
-      expect.objectContaining({ unit: '14' }),
-    );
-  });
+      expect(await manager.listEvents()).not.toContainEqual(
+        expect.objectContaining({ unit: '14' }),
+      );
+    },
+  );
 
   it("denies the user's guest passes as unknown", async () => {
     const { resident, controller } = await createTestCommunity(server);

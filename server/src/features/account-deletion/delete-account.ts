@@ -18,8 +18,8 @@ import {
 
 /**
  * Deletes the user and anonymizes their events. Foreign keys cascade to their
- * sessions, devices, preferences and resident passes, and clear the events'
- * references, from which names are read.
+ * sessions, devices, preferences and passes, and clear the events' references,
+ * from which names are read.
  */
 export async function deleteAccount(
   { db }: Context,
@@ -37,15 +37,23 @@ export async function deleteAccount(
         ),
       )
       .orderBy(memberships.communityId);
+    for (const { communityId } of currentMemberships) {
+      await lockCommunity(transaction, communityId);
+    }
+    // A granted scan locks the pass before the user and the community; a denied
+    // one key-share locks it after them. This mode blocks only the first kind,
+    // so neither can deadlock with the statements below.
+    await transaction
+      .select({ id: guestPasses.id })
+      .from(guestPasses)
+      .where(eq(guestPasses.createdBy, user.id))
+      .for('no key update');
+
     for (const membership of currentMemberships) {
       await leaveCommunity(transaction, membership);
     }
 
-    // A scan locks the pass and then the user, so this takes the same order.
-    // The lock on the user keeps a new event from following the update below.
-    await transaction
-      .delete(guestPasses)
-      .where(eq(guestPasses.createdBy, user.id));
+    // The lock keeps a new event of the user from following the update.
     await transaction
       .select()
       .from(users)
@@ -72,7 +80,6 @@ async function leaveCommunity(
   transaction: Queryable,
   membership: Membership,
 ): Promise<void> {
-  await lockCommunity(transaction, membership.communityId);
   // Pending invites are locked too, so that none is accepted after the check.
   const otherMemberships = await transaction
     .select({ status: memberships.status })

@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing } from '../theme';
-import { Banner } from './banner';
+import { spacing } from '../theme';
 import { StackScreen, type StackScreenProps } from './screen';
+import { ScreenFooter } from './screen-footer';
 
 interface FormScreenProps extends StackScreenProps {
   /** The submit button. It stays visible above the keyboard. */
@@ -24,7 +24,6 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer ?? error);
@@ -43,40 +42,24 @@ export function FormScreen({
         {children}
       </KeyboardAwareScrollView>
       {hasFooter && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) =>
-              setFooterHeight(event.nativeEvent.layout.height - insets.bottom)
-            }
-            style={[
-              styles.footer,
-              { paddingBottom: insets.bottom + spacing.md },
-            ]}
-          >
-            {error ? (
-              <Banner tone="danger" icon="alert-circle" message={error} />
-            ) : null}
-            {footer}
-          </View>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) =>
+            setFooterHeight(event.nativeEvent.layout.height - insets.bottom)
+          }
+        >
+          <ScreenFooter error={error}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
     </StackScreen>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.lg,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screenEdge,
   },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.screenEdge,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.background,
-  },
-}));
+});

@@ -24,6 +24,7 @@ export { Pill } from './pill';
 export { PressableScale } from './pressable-scale';
 export { QrCode } from './qr-code';
 export { ScreenScrollView, StackScreen, TabScreen } from './screen';
+export { ScreenFooter } from './screen-footer';
 export { SearchField } from './search-field';
 export { Section, SectionLabel } from './section';
 export { SegmentedControl } from './segmented-control';

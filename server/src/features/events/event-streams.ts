@@ -10,6 +10,7 @@ import { isEventVisible, redactEvent } from './event-visibility.js';
 import { selectEvents } from './select-events.js';
 
 const KEEP_ALIVE_INTERVAL_MS = 15_000;
+const KEEP_ALIVE_COMMENT = ':\n\n';
 const MAX_STREAMS_PER_USER = 10;
 /** A client that falls this far behind is disconnected, and refetches when it returns. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -21,6 +22,7 @@ interface EventStream {
   sessionId: string;
   sseSession: Session;
   response: Response;
+  keepAliveTimer: NodeJS.Timeout;
 }
 
 /**
@@ -77,24 +79,31 @@ export class EventStreams {
         },
       );
     }
-    // A client that left during authentication emits no further close event.
-    if (response.closed) {
-      return;
-    }
+    // The library's keep-alive timer would write after response.end() and crash the process.
     const sseSession = await createSession(request, response, {
-      keepAlive: KEEP_ALIVE_INTERVAL_MS,
+      keepAlive: null,
+      headers: { 'Cache-Control': 'no-store, no-transform' },
       retry: null,
     });
-    const stream = {
+    // Either can have happened during the await, and neither is signalled again.
+    if (response.closed || !this.listener.isConnected) {
+      response.end();
+      return;
+    }
+    const stream: EventStream = {
       communityId,
       membershipId,
       userId,
       sessionId,
       sseSession,
       response,
+      keepAliveTimer: setInterval(
+        () => response.write(KEEP_ALIVE_COMMENT),
+        KEEP_ALIVE_INTERVAL_MS,
+      ),
     };
     this.streams.add(stream);
-    sseSession.once('disconnected', () => this.streams.delete(stream));
+    sseSession.once('disconnected', () => this.close(stream));
     sseSession.push({}, 'stream_ready');
   }
 
@@ -109,10 +118,13 @@ export class EventStreams {
   }
 
   private closeMatching(isMatch: (stream: EventStream) => boolean): void {
-    for (const stream of this.findMatching(isMatch)) {
-      this.streams.delete(stream);
-      stream.response.end();
-    }
+    this.findMatching(isMatch).forEach((stream) => this.close(stream));
+  }
+
+  private close(stream: EventStream): void {
+    this.streams.delete(stream);
+    clearInterval(stream.keepAliveTimer);
+    stream.response.end();
   }
 
   private async deliverEvent(

@@ -12,7 +12,10 @@ export function addEventExportRoutes(router: ApiRouter): void {
     query: eventFiltersSchema,
     streamedContentType: 'text/csv',
     handler: async ({ context, membership, query, response }) => {
-      response.attachment('gate-activity.csv');
+      response.set({
+        'Content-Type': 'text/csv; charset=utf-8',
+        'Content-Disposition': 'attachment; filename="gate-activity.csv"',
+      });
       await pipeline(
         generateEventCsv(context, membership, query),
         response,

@@ -13,7 +13,7 @@ import {
   SkeletonBlock,
   StackScreen,
 } from '../../../components';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { EventFacts } from '../components/event-facts';
 import { EventPeople } from '../components/event-people';
 import { EventSummary } from '../components/event-summary';
@@ -23,7 +23,7 @@ function EventSkeleton(): ReactElement {
   return (
     <>
       <Skeleton style={styles.skeletonHeading}>
-        <SkeletonBlock width={72} height={72} />
+        <SkeletonBlock width={72} height={72} radius={radii.card} />
         <SkeletonBlock width={200} height={22} />
         <SkeletonBlock width={130} height={16} />
       </Skeleton>

@@ -173,7 +173,9 @@ describe('DELETE /me', () => {
   );
 
   it('deletes a community in which only invites remain', async () => {
-    const { community, manager, resident } = await createTestCommunity(server);
+    const { community, manager, resident, controller } =
+      await createTestCommunity(server);
+    await controller.validateScan((await manager.createGuestPass()).qrPayload);
     await resident.setStatus('invited');
 
     await manager.delete('/me').expect(204);

@@ -18,8 +18,7 @@ import {
 
 /**
  * Deletes the user and anonymizes their events. Foreign keys cascade to their
- * sessions, devices, preferences and passes, and clear the events' references,
- * from which names are read.
+ * sessions, devices, preferences and passes.
  */
 export async function deleteAccount(
   { db }: Context,
@@ -59,9 +58,11 @@ export async function deleteAccount(
       .from(users)
       .where(eq(users.id, user.id))
       .for('update');
+    // All references are cleared at once. PostgreSQL rechecks every foreign key
+    // of a row updated twice in a transaction, which fails midway in a cascade.
     await transaction
       .update(gateEvents)
-      .set({ unit: null })
+      .set({ actorUserId: null, membershipId: null, passId: null, unit: null })
       .where(eq(gateEvents.actorUserId, user.id));
 
     // Invites and sign-in codes hold the email address without a foreign key.

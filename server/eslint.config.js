@@ -35,7 +35,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...testFiles, '*.js'],
+    files: [...testFiles, '**/*.js'],
     extends: [typescript.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

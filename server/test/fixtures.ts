@@ -19,7 +19,7 @@ import { TestClient } from './test-client.js';
 import { TestController } from './test-controller.js';
 import type { TestServer } from './test-server.js';
 
-export class TestUser extends TestClient {
+class TestUser extends TestClient {
   constructor(
     url: string,
     headers: Record<string, string>,

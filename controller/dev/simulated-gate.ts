@@ -6,7 +6,7 @@ import type { SimulatedController } from './simulated-controller.js';
 
 const MANUAL_OPEN_DURATION_MS = 5_000;
 
-export interface GateView {
+interface GateView {
   id: string;
   gateName: string | null;
   status: ControllerStatus;

@@ -2,11 +2,13 @@ import type { ErrorEvent, ReactNativeOptions } from '@sentry/react-native';
 
 const SENSITIVE_PATTERNS = [
   // An email address, also percent-encoded in a URL.
-  /[^\s"'<>()=,;:/]+(?:@|%40)[^\s"'<>(),;:/&]+/gi,
+  /[^\s"<>()=,;:/]+(?:@|%40)[^\s"'<>(),;:/&]+/gi,
   // A resident, guest or Wallet QR payload.
   /\b[RGW]\.[\w.-]{16,}/gi,
-  // A pass token, session token, secret or record id.
-  /[\w+-]{24,}={0,2}/g,
+  // A padded base64 secret.
+  /[a-z\d+/]{22,}={1,2}/gi,
+  // A pass token, session token or record id.
+  /[\w-]{32,}/g,
   // A sign-in code or a TOTP.
   /\b\d{6}\b/g,
 ];
@@ -20,32 +22,18 @@ function scrubText(text: string | undefined): string | undefined {
 
 /** Copies only the fields known to hold no personal data, and scrubs the messages. */
 function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-    contexts,
-  } = event;
+  const { contexts } = event;
   return {
-    ...{
-      type,
-      event_id,
-      timestamp,
-      platform,
-      level,
-      release,
-      dist,
-      environment,
-      sdk,
-      debug_meta,
-    },
+    type: event.type,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    platform: event.platform,
+    level: event.level,
+    release: event.release,
+    dist: event.dist,
+    environment: event.environment,
+    sdk: event.sdk,
+    debug_meta: event.debug_meta,
     contexts: {
       os: contexts?.os,
       device: { model: contexts?.device?.model },

@@ -107,7 +107,7 @@ export function SignInScreen(): ReactElement {
         size="compact"
         color="textSecondary"
         onPress={() =>
-          void browser.openUrl(`${apiUrl}/privacy`).catch(reportError)
+          void browser.openPage(`${apiUrl}/privacy`).catch(reportError)
         }
       />
     </KeyboardAwareScrollView>

@@ -1,0 +1,99 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { createGuestPass, expect, getData, test } from './harness/index.js';
+
+const PUSH_TIMEOUT_MS = 10_000;
+
+async function turnOnNotifications(page: Page): Promise<void> {
+  const registration = page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/me/push-device') &&
+      response.request().method() === 'PUT',
+  );
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await page.getByRole('button', { name: 'Allow', exact: true }).click();
+  await registration;
+}
+
+function getBanner(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: `Notification: ${title}` });
+}
+
+test('acceptance check 8: a guest scan sends a push that names the guest', async ({
+  page,
+  signIn,
+  resident,
+  controller,
+}) => {
+  const pass = await createGuestPass(resident, {
+    guestName: 'Maria Lopez',
+    maxUses: 2,
+  });
+  await signIn(resident);
+  await turnOnNotifications(page);
+
+  await controller.scanCode(pass.qrPayload);
+
+  await expect(getBanner(page, 'Maria Lopez has arrived')).toContainText(
+    /Main gate, \d+:\d\d [AP]M\. 1 use left\./,
+    {
+      timeout: PUSH_TIMEOUT_MS,
+    },
+  );
+});
+
+test("tapping a declined guest's push opens the pass", async ({
+  page,
+  signIn,
+  resident,
+  controller,
+}) => {
+  const pass = await createGuestPass(resident);
+  await getData(
+    resident.api.POST('/passes/{passId}/revoke', {
+      params: { path: { passId: pass.id } },
+    }),
+  );
+  await signIn(resident);
+  await turnOnNotifications(page);
+  await controller.scanCode(pass.qrPayload);
+
+  await getBanner(page, 'Maria Lopez was declined').click();
+
+  await expect(page).toHaveURL(`/passes/${pass.id}`);
+});
+
+test('a manager who turns on all events is told of a manual open', async ({
+  page,
+  signIn,
+  manager,
+  controller,
+}) => {
+  await signIn(manager);
+  await page.goto('/settings/notifications');
+  await turnOnNotifications(page);
+  await page
+    .getByRole('switch', { name: 'Anything happens at a gate' })
+    .click();
+  await expect
+    .poll(() => getData(manager.api.GET('/me/notification-preferences')))
+    .toMatchObject({ allEvents: true });
+
+  controller.activateManualInput();
+
+  await expect(getBanner(page, 'Main gate was opened on site')).toBeVisible();
+});
+
+test('the test notification reaches the phone', async ({
+  page,
+  signIn,
+  resident,
+}) => {
+  await signIn(resident);
+  await page.goto('/settings/notifications');
+  await turnOnNotifications(page);
+
+  await page.getByRole('button', { name: 'Send a test notification' }).click();
+
+  await expect(getBanner(page, 'Notifications are working')).toBeVisible();
+});

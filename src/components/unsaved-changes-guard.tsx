@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './confirm-sheet';
 
 /**
- * Asks before any back action leaves the screen. For a form that navigates
- * after saving, pass `isDirty && !isSubmitting`.
+ * Asks before any back action leaves the screen. A form that navigates
+ * after saving must first render `hasUnsavedChanges` as false.
  */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -12,8 +13,18 @@ const darkTheme: Theme = { isDark: true, colors: darkColors };
 
 const LARGE_FONT_SCALE = 1.35;
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+// Not useColorScheme: in the preview it resubscribes on each render and misses changes.
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getSystemTheme);
 }
 
 /** Builds one style sheet per theme and returns the hook that selects it. */

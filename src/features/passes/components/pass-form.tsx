@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -43,7 +43,12 @@ export function PassForm({
   const refreshAccount = useRefreshAccount();
   const { form, values, maxUseLimit, setLimits } = usePassForm(initialValues);
   const { errors, isDirty, isSubmitted } = form.formState;
-  const { error: saveError, isPending, isSuccess } = saveMutation;
+  const {
+    data: savedPass,
+    error: saveError,
+    isPending,
+    isSuccess,
+  } = saveMutation;
 
   // The limits can be scrolled out of view, and have no input that could take the focus.
   const hasHiddenError =
@@ -56,6 +61,18 @@ export function PassForm({
     'service_unavailable',
   );
 
+  const handleSaved = useEffectEvent((pass: GuestPass) => {
+    haptics.play('success');
+    onSaved(pass);
+  });
+
+  // An effect, so that the guard below is rendered as disabled before onSaved navigates.
+  useEffect(() => {
+    if (savedPass) {
+      handleSaved(savedPass);
+    }
+  }, [savedPass]);
+
   async function handleSaveError(error: Error): Promise<void> {
     haptics.play('error');
     if (hasErrorCode(error, 'validation_failed')) {
@@ -67,10 +84,6 @@ export function PassForm({
   function savePass(validValues: PassFormValues): void {
     Keyboard.dismiss();
     saveMutation.mutate(createPassInput(validValues), {
-      onSuccess: (pass) => {
-        haptics.play('success');
-        onSaved(pass);
-      },
       onError: (error) => void handleSaveError(error),
     });
   }
@@ -138,9 +151,7 @@ export function PassForm({
         hint={t('form.noteHint')}
         multiline
       />
-      <UnsavedChangesGuard
-        hasUnsavedChanges={isDirty && !isPending && !isSuccess}
-      />
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSuccess} />
     </FormScreen>
   );
 }

@@ -4,13 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Pill, PressableScale, QrCode, Text } from '../../../components';
 import { useMembership } from '../../../session';
-import {
-  createThemedStyles,
-  radii,
-  spacing,
-  type Tone,
-  useIsLargeText,
-} from '../../../theme';
+import { createThemedStyles, radii, spacing, type Tone } from '../../../theme';
 import {
   type GuestPass,
   isScannableState,
@@ -45,20 +39,13 @@ export function PassTicket({
 }: PassTicketProps): ReactElement {
   const { t } = useTranslation('passes');
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const { width } = useWindowDimensions();
   const { community } = useMembership();
   const hasCode = isScannableState(state);
 
   return (
     <View style={styles.ticket}>
-      <View
-        style={[
-          styles.header,
-          isLargeText && styles.stackedHeader,
-          hasCode && styles.tintedHeader,
-        ]}
-      >
+      <View style={[styles.header, hasCode && styles.tintedHeader]}>
         <View style={styles.titles}>
           <Text variant="label" color={hasCode ? 'accent' : 'textSecondary'}>
             {t('ticket.label', { communityName: community.name })}
@@ -101,14 +88,14 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     padding: spacing.lg,
     borderTopLeftRadius: radii.sheet - 1,
     borderTopRightRadius: radii.sheet - 1,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  stackedHeader: { flexDirection: 'column', alignItems: 'flex-start' },
   tintedHeader: { borderBottomWidth: 0, backgroundColor: colors.accentTint },
   titles: { flexShrink: 1, gap: 2 },
   code: { alignSelf: 'center', marginTop: spacing.md },

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { IconButton, ListRow, PressableScale, Text } from '../../../components';
+import { Icon, ListRow, PressableScale, Text } from '../../../components';
 import { type DateTimePickerProps, useServices } from '../../../services';
 import { createThemedStyles, minHeights, spacing } from '../../../theme';
 
@@ -51,11 +51,13 @@ export function PickerRow({
         trailing={
           <View style={styles.controls}>
             {resetAction && (
-              <IconButton
-                icon="arrow-undo-outline"
-                variant="plain"
-                {...resetAction}
-              />
+              <PressableScale
+                aria-label={resetAction.label}
+                onPress={resetAction.onPress}
+                style={styles.resetButton}
+              >
+                <Icon name="close-circle" color="textSecondary" />
+              </PressableScale>
             )}
             <PressableScale
               aria-label={t('form.pickerLabel', { title, value: valueText })}
@@ -90,6 +92,12 @@ export function PickerRow({
 
 const useStyles = createThemedStyles((colors) => ({
   controls: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center' },
+  resetButton: {
+    width: minHeights.touchTarget,
+    height: minHeights.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   touchTarget: {
     flexShrink: 1,
     minHeight: minHeights.touchTarget,

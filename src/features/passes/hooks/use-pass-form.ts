@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useGetServerNow, useMembership } from '../../../session';
@@ -40,6 +41,11 @@ export function usePassForm(initialValues: PassFormValues): PassForm {
     ),
   });
   const values = useWatch({ control: form.control }) as PassFormValues;
+
+  // The community's maximum can change while the form is open.
+  useEffect(() => {
+    void form.trigger('maxUses');
+  }, [form, maxUseLimit]);
 
   function setLimits(changedValues: PassFormValues): void {
     for (const field of LIMIT_FIELDS) {

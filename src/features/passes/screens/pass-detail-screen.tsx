@@ -9,7 +9,6 @@ import {
   Avatar,
   Button,
   FullScreenCode,
-  IconTile,
   ListGroup,
   ListRow,
   ScreenScrollView,
@@ -20,6 +19,7 @@ import { useMembership, useServerNow } from '../../../session';
 import { createThemedStyles, spacing } from '../../../theme';
 import { NotificationPromptCard } from '../../notifications/components/notification-prompt-card';
 import { isPassUnavailable, PassFallback } from '../components/pass-fallback';
+import { PassNote } from '../components/pass-note';
 import { DeletePassButton, RevokePassButton } from '../components/pass-removal';
 import { PassTicket } from '../components/pass-ticket';
 import { ShareActions } from '../components/share-actions';
@@ -86,24 +86,16 @@ function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
             onPress={() => router.push(`/passes/new?copyOf=${pass.id}`)}
           />
         )}
-        {(!isOwnPass || pass.note !== null) && (
+        {!isOwnPass && (
           <ListGroup>
-            {!isOwnPass && (
-              <ListRow
-                title={formatHost(pass)}
-                subtitle={t('detail.host')}
-                leading={<Avatar name={pass.hostName ?? ''} />}
-              />
-            )}
-            {pass.note !== null && (
-              <ListRow
-                title={pass.note}
-                subtitle={t('detail.noteCaption')}
-                leading={<IconTile icon="document-text-outline" />}
-              />
-            )}
+            <ListRow
+              title={formatHost(pass)}
+              subtitle={t('detail.host')}
+              leading={<Avatar name={pass.hostName ?? ''} />}
+            />
           </ListGroup>
         )}
+        {pass.note !== null && <PassNote note={pass.note} />}
         {isOwnPass && hasCode && (
           <NotificationPromptCard guestName={pass.guestName} />
         )}

@@ -54,7 +54,9 @@ function PassRedirect({
   const isCommunitySelected =
     useAccess().membership?.communityId === communityId;
 
-  useEffect(() => selectCommunity(communityId), [communityId, selectCommunity]);
+  useEffect(() => {
+    selectCommunity(communityId);
+  }, [communityId, selectCommunity]);
 
   return isCommunitySelected ? (
     <Redirect href={`/passes/${passId}`} withAnchor />

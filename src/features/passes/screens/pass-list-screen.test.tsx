@@ -89,6 +89,21 @@ it('updates the use count when a scan is streamed', async () => {
   expect(await screen.findByText('1/2')).toBeVisible();
 });
 
+it('requests the next page at the end of the list', async () => {
+  const api = new FakeApi();
+  Array.from({ length: 51 }, () =>
+    addGuestPass(api.state, { status: 'expired' }),
+  );
+  const { user } = await renderApp({ url, api });
+  await user.press(screen.getByRole('tab', { name: 'Expired' }));
+  const [firstRow] = await screen.findAllByText('Maria Lopez');
+
+  fireEvent(firstRow, 'endReached');
+  await advanceTime(1);
+
+  expect(api.getRequests('GET /passes').at(-1)?.query.get('cursor')).toBe('50');
+});
+
 it('shows the no-match state for a search without results', async () => {
   const api = new FakeApi();
   addGuestPass(api.state);
@@ -144,7 +159,6 @@ describe('while offline', () => {
     addGuestPass(api.state, { guestName: 'James Okafor' });
     const app = await renderApp({ url, api });
     await screen.findByText('Maria Lopez');
-    api.isReachable = false;
     act(() => app.services.network.setConnected(false));
     await screen.findByText(/^Offline/);
     return app;

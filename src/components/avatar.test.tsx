@@ -1,0 +1,16 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { Avatar } from './avatar';
+
+it.each([
+  ['maria de la Cruz', 'MD'],
+  ['Émile', 'É'],
+  ['山田 太郎', '山太'],
+  ['🍕 Pizza "Express"', 'PE'],
+])('shows the initials of %s as %s', (name, expected) => {
+  render(<Avatar name={name} />);
+
+  expect(
+    screen.getByText(expected, { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});

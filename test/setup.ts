@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { ReadableStream, WritableStream } from 'node:stream/web';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
@@ -19,6 +20,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
   ),
 );
+
+// Node's Response reads a polyfilled stream through queueMicrotask, which
+// Jest's fake timers stall.
+Object.assign(globalThis, { ReadableStream, WritableStream });
 
 // Hermes lacks these members of Intl, so code that uses one must fail here too.
 for (const memberName of [

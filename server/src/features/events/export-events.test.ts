@@ -66,6 +66,17 @@ it('distinguishes the repeated hour at the end of daylight saving time by its of
   ]);
 });
 
+it.each([
+  ['UTC', '2027-01-12 17:00:00 +00:00'],
+  ['Asia/Kolkata', '2027-01-12 22:30:00 +05:30'],
+  ['America/St_Johns', '2027-01-12 13:30:00 -03:30'],
+])('writes a time in %s as %s', async (timezone, expected) => {
+  const { manager, gate } = await createTestCommunity(server, { timezone });
+  await insertEvent(server, gate, { at: new Date('2027-01-12T17:00:00Z') });
+
+  expect(await exportEvents(manager)).toMatchObject([{ Time: expected }]);
+});
+
 it.each(['=1+1', '+1 555 0100', '-Maria', '@Maria', '＝1+1'])(
   'prefixes the guest name %s with an apostrophe',
   async (guestName) => {

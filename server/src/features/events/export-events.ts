@@ -8,7 +8,8 @@ import type { GateEventResponse } from './event-visibility.js';
 import { listEvents } from './list-events.js';
 import type { eventFiltersSchema } from './schemas.js';
 
-const BATCH_SIZE = 500;
+/** Small enough that a batch is collected before it reaches the old generation. */
+const BATCH_SIZE = 200;
 
 const COLUMN_TITLES = [
   'Time',
@@ -50,9 +51,26 @@ const REASON_LABELS = new Map<string | null, string>(
   } satisfies Record<DenialReason | 'timed_out' | 'controller_error', string>),
 );
 
-function toRecord(event: GateEventResponse, zone: string): (string | null)[] {
+/** Reads the offset from Intl directly, which is several times faster than a luxon IANA zone. */
+function createTimeFormatter(timeZone: string): (time: Date) => string {
+  const offsetFormat = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    timeZoneName: 'longOffset',
+  });
+  return (time) => {
+    const [, offset] = offsetFormat.format(time).split('GMT');
+    return DateTime.fromJSDate(time, { zone: `UTC${offset}` }).toFormat(
+      'yyyy-MM-dd HH:mm:ss ZZ',
+    );
+  };
+}
+
+function toRecord(
+  event: GateEventResponse,
+  formatTime: (time: Date) => string,
+): (string | null)[] {
   return [
-    DateTime.fromJSDate(event.at, { zone }).toFormat('yyyy-MM-dd HH:mm:ss ZZ'),
+    formatTime(event.at),
     event.gateName,
     TYPE_LABELS[event.type],
     RESULT_LABELS[event.result],
@@ -75,6 +93,7 @@ export async function* generateEventCsv(
   // Without the byte order mark, Excel decodes the file with the system code page.
   yield stringify([COLUMN_TITLES], { bom: true, record_delimiter: 'windows' });
 
+  const formatTime = createTimeFormatter(membership.community.timezone);
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await listEvents(context, membership, {
@@ -83,7 +102,7 @@ export async function* generateEventCsv(
       limit: BATCH_SIZE,
     });
     yield stringify(
-      items.map((event) => toRecord(event, membership.community.timezone)),
+      items.map((event) => toRecord(event, formatTime)),
       {
         record_delimiter: 'windows',
         escape_formulas: true,

@@ -3,9 +3,9 @@ import type { BrowserService } from '../../src/services';
 const POPUP_POLL_INTERVAL_MS = 100;
 
 /** Returns null while the popup shows another origin, whose URL is unreadable. */
-function readPopupUrl(popup: Window): string | null {
+function readPopupFragment(popup: Window): string | null {
   try {
-    return popup.location.href;
+    return popup.location.hash.slice(1);
   } catch {
     return null;
   }
@@ -21,14 +21,17 @@ export const browser: BrowserService = {
   openPage: openTab,
 
   openAuthSession(url, redirectUri) {
-    const popup = window.open(url, 'sign-in', 'width=420,height=720');
+    // The dev server redirects to this origin, with the callback URL as the fragment.
+    const popupUrl = new URL(url);
+    popupUrl.searchParams.set('preview_origin', location.origin);
+    const popup = window.open(popupUrl, 'sign-in', 'width=420,height=720');
     if (popup === null) {
       return Promise.reject(new Error(`the browser blocked a popup of ${url}`));
     }
     return new Promise((resolve) => {
       const timer = setInterval(() => {
-        const popupUrl = readPopupUrl(popup);
-        const callbackUrl = popupUrl?.startsWith(redirectUri) ? popupUrl : null;
+        const fragment = readPopupFragment(popup);
+        const callbackUrl = fragment?.startsWith(redirectUri) ? fragment : null;
         if (callbackUrl !== null || popup.closed) {
           clearInterval(timer);
           popup.close();

@@ -4,6 +4,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import type { Database } from '../src/db/database.js';
 import type { Inbox } from './inbox/inbox.js';
 import { listSeededControllers } from './seed/gates.js';
+import { redirectSignInToPreview } from './sign-in-popup.js';
 
 const loopbackAddresses = new BlockList();
 loopbackAddresses.addSubnet('127.0.0.0', 8);
@@ -49,6 +50,7 @@ export function createDevApp(
         .map(({ id, title, body, data }) => ({ id, title, body, data })),
     );
   });
+  devApp.use('/auth/sign-in', redirectSignInToPreview);
   devApp.use(app);
   return devApp;
 }

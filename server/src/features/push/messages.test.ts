@@ -70,7 +70,12 @@ describe('formatEventPush for a manager', () => {
   it.each<[Partial<EventDetails>, string, string]>([
     [
       { type: 'app_open' },
-      'Dana Reyes (14) opened Main gate',
+      'Dana Reyes (Unit 14) opened Main gate',
+      'From the app, 9:12 AM.',
+    ],
+    [
+      { type: 'app_open', unit: '12 Oak Lane' },
+      'Dana Reyes (12 Oak Lane) opened Main gate',
       'From the app, 9:12 AM.',
     ],
     [
@@ -81,16 +86,16 @@ describe('formatEventPush for a manager', () => {
     [
       { type: 'guest_scan', remainingUses: 1 },
       'Maria Lopez has arrived',
-      'Main gate, 9:12 AM. 1 use left. Host: Dana Reyes (14).',
+      'Main gate, 9:12 AM. 1 use left. Host: Dana Reyes (Unit 14).',
     ],
     [
       { type: 'denied_scan', reason: 'suspended' },
       'Maria Lopez was declined',
-      "Main gate, 9:12 AM. The host's access is suspended. Host: Dana Reyes (14).",
+      "Main gate, 9:12 AM. The host's access is suspended. Host: Dana Reyes (Unit 14).",
     ],
     [
       { type: 'denied_scan', reason: 'expired', guestName: null },
-      'Dana Reyes (14) was declined',
+      'Dana Reyes (Unit 14) was declined',
       'Main gate, 9:12 AM. Their code was out of date.',
     ],
     [
@@ -106,7 +111,7 @@ describe('formatEventPush for a manager', () => {
     [
       { type: 'command_failed', reason: 'timed_out' },
       "Main gate didn't open",
-      "The controller didn't respond, 9:12 AM. Requested by Dana Reyes (14).",
+      "The controller didn't respond, 9:12 AM. Requested by Dana Reyes (Unit 14).",
     ],
     [
       { type: 'command_failed', reason: 'relay_error', actorName: null },

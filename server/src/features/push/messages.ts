@@ -129,7 +129,11 @@ function formatTime(at: Date, timezone: string): string {
 
 function formatResident({ actorName, unit }: EventDetails): string {
   const name = actorName ?? 'A resident';
-  return unit ? `${name} (${unit})` : name;
+  if (!unit) {
+    return name;
+  }
+  // A unit with a space in it is an address, such as "12 Oak Lane".
+  return unit.includes(' ') ? `${name} (${unit})` : `${name} (Unit ${unit})`;
 }
 
 function formatRemainingUses(remainingUses: number | null): string | undefined {

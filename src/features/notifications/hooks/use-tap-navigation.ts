@@ -1,5 +1,5 @@
 import { usePathname, useRouter } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components';
@@ -20,45 +20,58 @@ export function useTapNavigation(): void {
   const { memberships } = useAccount();
   const { communityId } = useMembership();
   const selectCommunity = useSelectCommunity();
-  const [destination, setDestination] = useState<TapDestination>();
+  /** A destination in another community, held until the switch has completed. */
+  const pendingDestination = useRef<TapDestination>(undefined);
 
   const handleTap = useEffectEvent((data: NotificationData) => {
-    const tapDestination = getTapDestination(data);
-    if (!tapDestination) {
+    const destination = getTapDestination(data);
+    if (!destination) {
+      return;
+    }
+    if (destination.communityId === communityId) {
+      if (destination.path !== pathname) {
+        router.push(destination.path);
+      }
       return;
     }
     const isActiveMember = memberships.some(
       (membership) =>
-        membership.communityId === tapDestination.communityId &&
+        membership.communityId === destination.communityId &&
         membership.status === 'active',
     );
     if (!isActiveMember) {
       showToast({ tone: 'info', title: t('noAccess') });
       return;
     }
-    if (tapDestination.communityId !== communityId && router.canDismiss()) {
-      // The open screens show records of the community that is being left.
+    pendingDestination.current = destination;
+    // Open screens close before the switch, so that a form can ask about unsaved input.
+    if (router.canDismiss()) {
       router.dismissAll();
+    } else {
+      selectCommunity(destination.communityId);
     }
-    selectCommunity(tapDestination.communityId);
-    setDestination(tapDestination);
   });
 
-  const openPath = useEffectEvent((path: string) => {
-    if (path !== pathname) {
-      router.push(path);
+  const resumePendingTap = useEffectEvent(() => {
+    const destination = pendingDestination.current;
+    if (!destination) {
+      return;
+    }
+    if (destination.communityId === communityId) {
+      pendingDestination.current = undefined;
+      router.push(destination.path);
+    } else if (router.canDismiss()) {
+      // The user kept the form and has navigated on from it.
+      pendingDestination.current = undefined;
+    } else {
+      selectCommunity(destination.communityId);
     }
   });
+
+  useEffect(() => resumePendingTap(), [communityId, pathname]);
 
   useEffect(
     () => notifications.addTapListener((data) => handleTap(data)),
     [notifications],
   );
-
-  // Navigating from an effect lets the selected community's navigator mount first.
-  useEffect(() => {
-    if (destination) {
-      openPath(destination.path);
-    }
-  }, [destination]);
 }

@@ -1,0 +1,1 @@
+export { ResidentListScreen as default } from '../../../features/residents/screens/resident-list-screen';

@@ -1,0 +1,1 @@
+export { ResidentDetailScreen as default } from '../../../features/residents/screens/resident-detail-screen';

@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../../api';
+import { Avatar, ListRow, Pill } from '../../../components';
+import { formatResidentUnit, getDisplayName } from '../format-resident';
+import { StatusPill } from './status-pill';
+
+interface ResidentRowProps {
+  resident: Schemas['Resident'];
+  /** The status that the surrounding list implies, which needs no pill. */
+  impliedStatus: 'active' | 'invited';
+}
+
+export function ResidentRow({
+  resident,
+  impliedStatus,
+}: ResidentRowProps): ReactElement {
+  const { t } = useTranslation('residents');
+  const router = useRouter();
+  const name = getDisplayName(resident);
+  const hasStatusPill =
+    resident.status !== impliedStatus || resident.isInviteExpired;
+  const rolePill = resident.role === 'manager' && (
+    <Pill label={t('role.manager')} tone="info" />
+  );
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={formatResidentUnit(resident.unit)}
+      leading={<Avatar name={name} />}
+      trailing={hasStatusPill ? <StatusPill resident={resident} /> : rolePill}
+      hasChevron
+      onPress={() => router.push(`/residents/${resident.id}`)}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type Schemas, useApi, usePagedQuery } from '../../../api';
+import { useMembership } from '../../../session';
+
+export const LISTED_STATUSES = ['active', 'invited', 'suspended'] as const;
+export type ListedStatus = (typeof LISTED_STATUSES)[number];
+
+export function useResidentList(
+  status: ListedStatus,
+  search: string,
+): UseInfiniteQueryResult<Schemas['Resident'][]> {
+  const api = useApi();
+  const { communityId } = useMembership();
+
+  return usePagedQuery({
+    queryKey: [communityId, 'residents', 'list', status, search],
+    fetchPage: (cursor, signal) =>
+      api.get('/residents', {
+        params: { query: { status, search, cursor } },
+        signal,
+      }),
+    meta: { isPersisted: search === '' },
+  });
+}
+
+export function useResidentCounts(
+  search: string,
+): UseQueryResult<Schemas['ResidentCounts']> {
+  const api = useApi();
+  const { communityId } = useMembership();
+
+  return useQuery({
+    queryKey: [communityId, 'residents', 'counts', search],
+    queryFn: ({ signal }) =>
+      api.get('/residents/counts', { params: { query: { search } }, signal }),
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: search === '' },
+  });
+}
+
+export function useResidentDetail(
+  membershipId: string,
+): UseQueryResult<Schemas['ResidentDetail']> {
+  const api = useApi();
+  const { communityId } = useMembership();
+
+  return useQuery({
+    queryKey: [communityId, 'residents', 'detail', membershipId],
+    queryFn: ({ signal }) =>
+      api.get('/residents/{membershipId}', {
+        params: { path: { membershipId } },
+        signal,
+      }),
+  });
+}

@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../../dev/fake-api';
+import { createFakeServices } from '../../../../test/fake-services';
+import { advanceTime, renderApp } from '../../../../test/render-app';
+import {
+  getCurrentPayload,
+  getShownPayload,
+} from '../../../../test/resident-code';
+import { getResidentPassStorageKey } from '../../../session';
+import { TOTP_STEP_MS } from '../totp';
+
+/** Advances past the start of the next TOTP step by more than one poll interval. */
+async function advanceToNextStep(): Promise<void> {
+  await advanceTime(TOTP_STEP_MS - (Date.now() % TOTP_STEP_MS) + 350);
+}
+
+/** Launches online once, lets the cache persist, and launches again offline. */
+async function relaunchOffline(api: FakeApi): Promise<void> {
+  const { services } = await renderApp({ api });
+  await advanceTime(2_000);
+  screen.unmount();
+  api.isReachable = false;
+  await renderApp({ api, services });
+}
+
+describe('personal code', () => {
+  it('changes to the next R.<membershipId>.<TOTP> at the end of a step', async () => {
+    const { api } = await renderApp();
+    const firstPayload = getShownPayload();
+
+    await advanceToNextStep();
+
+    expect(getShownPayload()).toBe(getCurrentPayload(api));
+    expect(getShownPayload()).not.toBe(firstPayload);
+  });
+
+  it('counts down the seconds to the next code', async () => {
+    await renderApp();
+    await advanceToNextStep();
+
+    await advanceTime(12_000);
+
+    expect(screen.getByText('New code in 18 s')).toBeOnTheScreen();
+  });
+
+  it('keeps rotating after an offline cold start', async () => {
+    const api = new FakeApi();
+    await relaunchOffline(api);
+
+    await advanceToNextStep();
+
+    expect(getShownPayload()).toBe(getCurrentPayload(api));
+  });
+
+  it('uses server time on an offline phone that is 11 minutes fast', async () => {
+    const api = new FakeApi();
+    api.state.clockOffsetMs = -660_000;
+    await relaunchOffline(api);
+
+    await advanceToNextStep();
+
+    expect(getShownPayload()).toBe(getCurrentPayload(api));
+  });
+
+  it('stores the secret in secure storage and not in AsyncStorage', async () => {
+    const { api, services } = await renderApp();
+    const { membership, residentSecret } = api.state;
+
+    await advanceTime(2_000);
+
+    const entries = await AsyncStorage.multiGet(
+      await AsyncStorage.getAllKeys(),
+    );
+    expect(JSON.stringify(entries)).not.toContain(residentSecret);
+    expect(
+      services.secureStorage.items.get(
+        getResidentPassStorageKey(membership.id),
+      ),
+    ).toBe(residentSecret);
+  });
+
+  it("replaces an outdated stored secret with the server's", async () => {
+    const api = new FakeApi();
+    const services = createFakeServices({ fetch: api.fetch });
+    const storageKey = getResidentPassStorageKey(api.state.membership.id);
+    services.secureStorage.items.set(storageKey, 'b3V0ZGF0ZWQ=');
+
+    await renderApp({ api, services });
+    await advanceToNextStep();
+
+    expect(getShownPayload()).toBe(getCurrentPayload(api));
+  });
+
+  it('shows the code although secure storage refuses to store the secret', async () => {
+    const api = new FakeApi();
+    api.delayOperation('GET /me/resident-pass', 500);
+    const { services } = await renderApp({ api });
+    services.secureStorage.setItem.mockRejectedValue(new Error('locked'));
+
+    await advanceTime(500);
+    await advanceToNextStep();
+
+    expect(getShownPayload()).toBe(getCurrentPayload(api));
+  });
+
+  it('loads on Retry after the first request failed', async () => {
+    const api = new FakeApi();
+    api.failOperation('GET /me/resident-pass', {
+      status: 500,
+      errorCode: 'internal_error',
+    });
+    await renderApp({ api });
+    api.restoreOperation('GET /me/resident-pass');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await advanceTime(1);
+
+    expect(screen.getByText(/^New code in/)).toBeOnTheScreen();
+  });
+
+  it('asks for one connection when no secret is stored offline', async () => {
+    const api = new FakeApi();
+    api.delayOperation('GET /me/resident-pass', 10_000);
+
+    await relaunchOffline(api);
+
+    expect(screen.getByText(/^Go online once/)).toBeOnTheScreen();
+  });
+
+  it('maximizes the brightness until the full-screen code is closed', async () => {
+    const { services } = await renderApp();
+
+    fireEvent.press(screen.getByRole('button', { name: /full screen/ }));
+    expect(services.display.isBrightnessMaximized).toBe(true);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    expect(services.display.isBrightnessMaximized).toBe(false);
+  });
+
+  it('disables Add to Wallet offline', async () => {
+    await relaunchOffline(new FakeApi());
+
+    expect(
+      screen.getByRole('button', { name: 'Add to Wallet' }),
+    ).toBeDisabled();
+  });
+});

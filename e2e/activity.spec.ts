@@ -1,0 +1,158 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import pg from 'pg';
+
+import { addResident } from './harness/community.js';
+import { createGuestPass, expect, getData, test } from './harness/index.js';
+
+async function openLiveActivity(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+}
+
+function getRow(page: Page, text: string) {
+  return page.getByRole('button', { name: text });
+}
+
+async function terminateListenConnection(databaseUrl: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = 'gatepost_listener'",
+  );
+  await client.end();
+}
+
+test('acceptance check 3: an open closes the relay and appears in Activity for the resident and the manager', async ({
+  page,
+  signIn,
+  openPage,
+  resident,
+  manager,
+  controller,
+}) => {
+  const managerPage = await openPage(manager);
+  await openLiveActivity(managerPage);
+  await signIn(resident);
+
+  await page.getByRole('button', { name: /Open gate/ }).click();
+
+  await expect(page.getByText('Gate opened').first()).toBeVisible();
+  await expect.poll(() => controller.relayClosureCount).toBe(1);
+  await expect(getRow(managerPage, 'Dana Kim opened')).toContainText(
+    'Unit 14 · Main gate',
+  );
+  await openLiveActivity(page);
+  await expect(getRow(page, 'You opened the gate')).toBeVisible();
+});
+
+test('a declined guest appears live and opens a detail with the reason', async ({
+  page,
+  signIn,
+  resident,
+  controller,
+}) => {
+  const pass = await createGuestPass(resident, { maxUses: 1 });
+  await controller.scanCode(pass.qrPayload);
+  await signIn(resident);
+  await openLiveActivity(page);
+
+  await controller.scanCode(pass.qrPayload);
+  await getRow(page, 'Maria Lopez declined').click();
+
+  await expect(page.getByText('The pass had no uses left')).toBeVisible();
+});
+
+test("a resident sees a neighbor's guest without a name when residentsSeeAll is on", async ({
+  page,
+  signIn,
+  server,
+  manager,
+  resident,
+  controller,
+}) => {
+  await getData(
+    manager.api.PATCH('/community', { body: { residentsSeeAll: true } }),
+  );
+  const neighbor = await addResident(server, manager, {
+    email: 'sam@example.com',
+    name: 'Sam Patel',
+    unit: '22',
+  });
+  const pass = await createGuestPass(neighbor);
+  await signIn(resident);
+  await openLiveActivity(page);
+
+  await controller.scanCode(pass.qrPayload);
+
+  await expect(getRow(page, 'A guest entered')).toContainText(
+    'Guest pass · Main gate',
+  );
+});
+
+test('the list misses no event while the LISTEN connection is cut and restored', async ({
+  page,
+  signIn,
+  resident,
+  controller,
+  database,
+}) => {
+  const passDuringCut = await createGuestPass(resident, { guestName: 'Maria' });
+  const passAfterCut = await createGuestPass(resident, { guestName: 'Luis' });
+  await signIn(resident);
+  await openLiveActivity(page);
+
+  await terminateListenConnection(database.url);
+  await controller.scanCode(passDuringCut.qrPayload);
+  await expect(getRow(page, 'Maria entered')).toBeVisible();
+  await controller.scanCode(passAfterCut.qrPayload);
+
+  await expect(getRow(page, 'entered')).toContainText(['Luis', 'Maria']);
+});
+
+test('an event that happened while the phone was offline appears when it returns', async ({
+  page,
+  signIn,
+  resident,
+  controller,
+}) => {
+  const pass = await createGuestPass(resident);
+  await signIn(resident);
+  await openLiveActivity(page);
+  await page.context().setOffline(true);
+  await expect(page.getByText('Live', { exact: true })).toBeHidden();
+
+  await controller.scanCode(pass.qrPayload);
+  await page.context().setOffline(false);
+
+  await expect(getRow(page, 'Maria Lopez entered')).toBeVisible();
+});
+
+test("a manager exports one resident's events as CSV", async ({
+  page,
+  signIn,
+  manager,
+  resident,
+  controller,
+}) => {
+  const residentPass = await createGuestPass(resident, { guestName: 'José' });
+  const managerPass = await createGuestPass(manager, { guestName: 'Luis' });
+  await controller.scanCode(residentPass.qrPayload);
+  await controller.scanCode(managerPass.qrPayload);
+  await signIn(manager);
+  await openLiveActivity(page);
+  await page.getByRole('button', { name: 'Resident: Everyone' }).click();
+  await page.getByRole('searchbox').fill('dana');
+  await page.getByRole('radio', { name: 'Dana Kim' }).click();
+
+  await page.getByRole('button', { name: 'Export activity' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv.trim().split('\r\n')).toEqual([
+    'Time,Gate,Type,Result,Reason,Resident,Unit,Guest',
+    expect.stringContaining(',Main gate,Guest entry,Opened,,Dana Kim,14,José'),
+  ]);
+});

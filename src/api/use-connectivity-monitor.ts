@@ -6,7 +6,7 @@ import { useServices } from '../services';
 import { useAnonymousApi } from './api-context';
 import { reportServerUnreachable, useIsOffline } from './connectivity';
 
-const PROBE_INTERVAL_MS = 3_000;
+const PROBE_INTERVAL_MS = 2_000;
 
 /**
  * Tells TanStack Query when the app is in the foreground and when it is
@@ -51,7 +51,15 @@ export function useConnectivityMonitor(): void {
     };
     const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
     const unsubscribeFromFocus = focusManager.subscribe(probeServer);
-    const removeNetworkListener = network.addListener(probeServer);
+    // The first probe waits for the timer or a reconnection. An immediate one
+    // would loop without delay while only one operation is unreachable.
+    let wasDisconnected = false;
+    const removeNetworkListener = network.addListener((isConnected) => {
+      if (isConnected && wasDisconnected) {
+        probeServer();
+      }
+      wasDisconnected = !isConnected;
+    });
     return () => {
       probes.abort();
       clearInterval(timer);

@@ -1,12 +1,15 @@
-import type { ErrorEvent } from '@sentry/react-native';
+import type * as Sentry from '@sentry/react-native';
 
 import { createSentryOptions } from './sentry-options';
 
 const PASS_TOKEN = 'K7QZ4M2XDA3B5C6E7F2G3H4J5K6L7MNP';
 const options = createSentryOptions('https://key@sentry.gatepost.test/1');
 
-function prepareEvent(fields: Partial<ErrorEvent>) {
-  return options.beforeSend?.({ type: undefined, ...fields }, {}) as ErrorEvent;
+function prepareEvent(fields: Partial<Sentry.ErrorEvent>) {
+  return options.beforeSend?.(
+    { type: undefined, ...fields },
+    {},
+  ) as Sentry.ErrorEvent;
 }
 
 function scrubErrorMessage(value: string): string | undefined {
@@ -14,11 +17,30 @@ function scrubErrorMessage(value: string): string | undefined {
     .exception?.values?.[0].value;
 }
 
+/** Runs the real SDK with a recording transport, and returns what it would send. */
+async function captureEnvelope(error: Error): Promise<string> {
+  // Importing the SDK starts an interval, which must be fake for Jest to exit.
+  jest.useFakeTimers();
+  const sentry = jest.requireActual<typeof Sentry>('@sentry/react-native');
+  const send = jest.fn(async () => ({}));
+  sentry.init({
+    ...options,
+    enableNative: false,
+    transport: () => ({ send, flush: async () => true }),
+  });
+  sentry.captureException(error);
+  await jest.advanceTimersByTimeAsync(10_000);
+  return JSON.stringify(send.mock.calls);
+}
+
 describe('a Sentry event', () => {
-  it('carries neither the email nor the pass code of an error message', () => {
-    expect(
-      scrubErrorMessage(`sharing G.${PASS_TOKEN} with dana@example.org failed`),
-    ).toBe('sharing [redacted] with [redacted] failed');
+  it('carries neither the email nor the pass code of a captured error', async () => {
+    const envelope = await captureEnvelope(
+      new Error(`sharing G.${PASS_TOKEN} with dana@example.org failed`),
+    );
+
+    expect(envelope).toContain('sharing [redacted] with [redacted] failed');
+    expect(envelope).not.toMatch(new RegExp(`${PASS_TOKEN}|dana@example.org`));
   });
 
   it.each([

@@ -4,6 +4,7 @@ import { router as appRouter } from 'expo-router';
 import { FakeApi } from '../../../../dev/fake-api';
 import { createEvent } from '../../../../dev/fake-api/activity';
 import { advanceTime, renderApp } from '../../../../test/render-app';
+import { reportServerUnreachable } from '../../../api/connectivity';
 
 describe('route guards', () => {
   it('shows the Residents tab to a manager', async () => {
@@ -78,6 +79,15 @@ describe('fallback screens', () => {
 });
 
 describe('the offline state', () => {
+  it('waits for the probe interval after a single failed request', async () => {
+    const { api } = await renderApp();
+
+    act(() => reportServerUnreachable());
+    await advanceTime(1_000);
+
+    expect(api.getRequests('GET /health')).toHaveLength(0);
+  });
+
   it('ends without user action when the server is reachable again', async () => {
     const { api } = await renderApp();
     api.isReachable = false;

@@ -23,7 +23,7 @@ export function NotificationPromptCard({
   const { t } = useTranslation('notifications');
   const availability = usePushAvailability();
   const { requestPermission, isRequesting } = useRequestPermission();
-  const { isDismissed, dismiss } = usePromptDismissal(
+  const { isDismissed, dismissPrompt } = usePromptDismissal(
     guestName ? 'pass' : 'dashboard',
   );
 
@@ -44,7 +44,7 @@ export function NotificationPromptCard({
           label={t('prompt.dismiss')}
           variant="secondary"
           size="compact"
-          onPress={dismiss}
+          onPress={dismissPrompt}
           style={styles.action}
         />
         <Button

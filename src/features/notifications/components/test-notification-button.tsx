@@ -22,7 +22,10 @@ export function TestNotificationButton(): ReactElement {
         tone="danger"
         icon="alert-circle"
         message={t('registration.failed')}
-        action={{ label: t('registration.retry'), onPress: registration.retry }}
+        action={{
+          label: t('registration.retry'),
+          onPress: registration.retryRegistration,
+        }}
       />
     );
   }

@@ -10,7 +10,7 @@ const RETRY_COUNT = 2;
 
 interface DeviceRegistration {
   status: 'pending' | 'registered' | 'failed';
-  retry: () => void;
+  retryRegistration: () => void;
 }
 
 /**
@@ -62,6 +62,6 @@ export function useDeviceRegistration(): DeviceRegistration {
   const unregisteredStatus = currentQuery.isError ? 'failed' : 'pending';
   return {
     status: registrationQuery.data ? 'registered' : unregisteredStatus,
-    retry: () => void currentQuery.refetch(),
+    retryRegistration: () => void currentQuery.refetch(),
   };
 }

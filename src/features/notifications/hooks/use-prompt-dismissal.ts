@@ -6,7 +6,7 @@ import { useServices } from '../../../services';
 interface PromptDismissal {
   /** Undefined until the stored value is read. */
   isDismissed: boolean | undefined;
-  dismiss: () => void;
+  dismissPrompt: () => void;
 }
 
 /** Like the permission itself, a dismissal belongs to the phone and outlasts a sign-out. */
@@ -25,10 +25,10 @@ export function usePromptDismissal(
     meta: { isPersisted: false },
   });
 
-  function dismiss(): void {
+  function dismissPrompt(): void {
     queryClient.setQueryData(queryKey, true);
     AsyncStorage.setItem(storageKey, 'true').catch(reportError);
   }
 
-  return { isDismissed, dismiss };
+  return { isDismissed, dismissPrompt };
 }

@@ -86,6 +86,15 @@ describe('createSaveUrl', () => {
     },
   );
 
+  it.each([
+    ['12 Oak Lane', '12 Oak Lane'],
+    ['', 'Gate pass'],
+  ])('shows unit %j as subheader %j', async (unit, expectedValue) => {
+    expect(decodeJwt(await createJwt({ unit })).payload).toMatchObject({
+      genericObjects: [{ subheader: { defaultValue: { value: expectedValue } } }],
+    });
+  });
+
   it('truncates a long name at a character boundary', async () => {
     const jwt = await createJwt({ residentName: '𠮷'.repeat(100) });
 

@@ -35,7 +35,7 @@ export function createGoogleWalletSigner({
 
   return {
     async createSaveUrl(content, { logoUrl, issuedAt }): Promise<string> {
-      const subheader = content.unit ? `Unit ${content.unit}` : 'Gate pass';
+      const subheader = formatSubheader(content.unit);
       const passObject = {
         // A save link does not update an existing object, so each
         // walletSerial has its own object id.
@@ -65,6 +65,11 @@ export function createGoogleWalletSigner({
       return SAVE_URL_PREFIX + jwt;
     },
   };
+}
+
+/** A unit with white space, such as a street address, takes no prefix. */
+function formatSubheader(unit: string): string {
+  return /^\S+$/.test(unit) ? `Unit ${unit}` : unit || 'Gate pass';
 }
 
 function createLocalizedString(

@@ -64,6 +64,7 @@ export function GateCard({
         phase={phase}
         gateName={buttonGate.name}
         isOffline={isOffline}
+        isControllerOnline={gate.controller?.status === 'online'}
         onPress={() => openGate(gate)}
       />
       <View style={styles.cooldown}>

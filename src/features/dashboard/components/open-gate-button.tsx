@@ -14,7 +14,7 @@ const MAX_FONT_SCALE = 1.35;
 
 interface Appearance {
   icon: IconName;
-  /** The gradient's top and bottom. The labels sit on the bottom color. */
+  /** The gradient's two colors. The labels are in the area of the bottom one. */
   fill: [top: ColorName, bottom: ColorName];
   label: ColorName;
 }
@@ -25,8 +25,7 @@ const activeAppearance: Appearance = {
   label: 'onFill',
 };
 
-const appearanceByPhase: Record<OpenPhase, Appearance> = {
-  idle: activeAppearance,
+const appearanceByPhase: Record<Exclude<OpenPhase, 'idle'>, Appearance> = {
   opening: activeAppearance,
   opened: {
     icon: 'checkmark',
@@ -51,27 +50,45 @@ const offlineAppearance: Appearance = {
   label: 'textSecondary',
 };
 
+/** Subdued but enabled: the cached status can be out of date, so the server decides. */
+const controllerUnavailableAppearance: Appearance = {
+  icon: 'lock-open',
+  fill: ['accentTint', 'accentTint'],
+  label: 'accent',
+};
+
 interface OpenGateButtonProps {
   phase: OpenPhase;
   gateName: string;
   isOffline: boolean;
+  isControllerOnline: boolean;
   onPress: () => void;
 }
 
-export function OpenGateButton({
+function getAppearance({
   phase,
-  gateName,
   isOffline,
-  onPress,
-}: OpenGateButtonProps): ReactElement {
+  isControllerOnline,
+}: OpenGateButtonProps): Appearance {
+  if (phase !== 'idle') {
+    return appearanceByPhase[phase];
+  }
+  if (isOffline) {
+    return offlineAppearance;
+  }
+  return isControllerOnline
+    ? activeAppearance
+    : controllerUnavailableAppearance;
+}
+
+export function OpenGateButton(props: OpenGateButtonProps): ReactElement {
+  const { phase, gateName, isOffline, onPress } = props;
   const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const size =
     OPEN_BUTTON_SIZE * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
-  const isIdle = phase === 'idle';
-  const appearance =
-    isIdle && isOffline ? offlineAppearance : appearanceByPhase[phase];
+  const appearance = getAppearance(props);
   const [topColor, bottomColor] = appearance.fill;
   const stateLabel = t(`open.${phase}`);
   const labelProps = {
@@ -90,7 +107,7 @@ export function OpenGateButton({
       <PressableScale
         aria-label={t('open.buttonLabel', { state: stateLabel, gateName })}
         aria-busy={phase === 'opening'}
-        disabled={!isIdle || isOffline}
+        disabled={phase !== 'idle' || isOffline}
         hitSlop={HALO_WIDTH / 2}
         onPress={() => onPress()}
         style={[styles.button, { width: size, height: size }]}

@@ -19,6 +19,7 @@ import { computeTotp, TOTP_STEP_MS } from '../totp';
 import { CodeCountdown } from './code-countdown';
 
 export const CODE_SIZE = 132;
+const NARROW_CODE_SIZE = 112;
 const LARGE_TEXT_CODE_SIZE = 200;
 /** Below this window width, the Wallet button does not fit beside the code. */
 const MIN_SIDE_BY_SIDE_WIDTH = 370;
@@ -43,6 +44,7 @@ export function ResidentCode({
   const step = useServerTimeStep(TOTP_STEP_MS);
   const qrPayload = `R.${membershipId}.${computeTotp(secret, step)}`;
 
+  const inlineCodeSize = isNarrow ? NARROW_CODE_SIZE : CODE_SIZE;
   const walletButton = (
     <Button
       label={t('wallet.add')}
@@ -65,12 +67,12 @@ export function ResidentCode({
         >
           <QrCode
             value={qrPayload}
-            size={isLargeText ? LARGE_TEXT_CODE_SIZE : CODE_SIZE}
+            size={isLargeText ? LARGE_TEXT_CODE_SIZE : inlineCodeSize}
             label={t('pass.codeLabel')}
           />
         </PressableScale>
         <View style={[styles.details, isNarrow && styles.centeredDetails]}>
-          {/* A second target for the code's action, hidden from screen readers. */}
+          {/* A second touch target for the code's action. Screen readers get its text only. */}
           <Pressable
             accessible={false}
             focusable={false}
@@ -81,7 +83,9 @@ export function ResidentCode({
               <Text role="heading" variant="bodyStrong" style={styles.title}>
                 {t('pass.title')}
               </Text>
-              <Icon name="expand-outline" size={18} color="textSecondary" />
+              {!isNarrow && (
+                <Icon name="expand-outline" size={18} color="textSecondary" />
+              )}
             </View>
             <CodeCountdown />
           </Pressable>

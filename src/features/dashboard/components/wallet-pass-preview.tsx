@@ -6,7 +6,7 @@ import { Icon, Logo, Text } from '../../../components';
 import { useCurrentUser, useMembership } from '../../../session';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
-/** A picture of the Wallet pass. The app never holds its code, so an icon stands for it. */
+/** A picture of the Wallet pass. It has no QR code, which only the pass itself carries. */
 export function WalletPassPreview(): ReactElement {
   const { t } = useTranslation('dashboard');
   const styles = useStyles();
@@ -33,8 +33,8 @@ export function WalletPassPreview(): ReactElement {
             <PassField label={t('wallet.unitLabel')} value={unit} />
           ) : null}
         </View>
-        <View style={styles.code}>
-          <Icon name="qr-code" size={56} color="codeForeground" />
+        <View style={styles.watermark}>
+          <Icon name="wallet-outline" size={64} color="onFill" />
         </View>
       </View>
     </View>
@@ -73,12 +73,5 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
   flexible: { flex: 1 },
   fields: { gap: spacing.md },
-  code: {
-    width: 80,
-    height: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.codeBackground,
-  },
+  watermark: { opacity: 0.28 },
 }));

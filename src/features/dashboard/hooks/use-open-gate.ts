@@ -16,7 +16,6 @@ import { useTrackUsage } from '../../usage/use-track-usage';
 const COOLDOWN_SECONDS = 5;
 /** How long the advice after a failure stays on screen. */
 const RESULT_LIFETIME_SECONDS = 30;
-const MUTATION_KEY = ['openGate'];
 
 type Gate = Schemas['Gate'];
 
@@ -78,8 +77,9 @@ export function useOpenGate(): OpenGate {
   const settledAtMs = attempt?.result?.settledAtMs;
   const [nowMs, setNowMs] = useState(0);
 
+  const mutationKey = [communityId, 'openGate'];
   const { mutate } = useMutation({
-    mutationKey: MUTATION_KEY,
+    mutationKey,
     mutationFn: (gate: Gate) =>
       api.post('/gates/{gateId}/open', {
         params: { path: { gateId: gate.id } },
@@ -117,7 +117,7 @@ export function useOpenGate(): OpenGate {
 
   function openGate(gate: Gate): void {
     // A second tap can arrive before the button renders as disabled.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) {
+    if (queryClient.isMutating({ mutationKey }) > 0) {
       return;
     }
     haptics.play('impact');

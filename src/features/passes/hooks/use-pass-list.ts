@@ -1,7 +1,10 @@
 import {
   keepPreviousData,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { type QueryOf, useApi, usePagedQuery } from '../../../api';
 import { useMembership } from '../../../session';
@@ -24,4 +27,19 @@ export function usePassList(
     placeholderData: filters.search ? keepPreviousData : undefined,
     meta: { isPersisted: !filters.search },
   });
+}
+
+/** A tab stays mounted, and no event reports that a manager revoked or edited a pass. */
+export function useRefetchPassListsOnFocus(): void {
+  const queryClient = useQueryClient();
+  const { communityId } = useMembership();
+
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries(
+        { queryKey: getPassListsKey(communityId) },
+        { cancelRefetch: false },
+      );
+    }, [communityId, queryClient]),
+  );
 }

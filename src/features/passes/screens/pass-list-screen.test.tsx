@@ -89,6 +89,18 @@ it('updates the use count when a scan is streamed', async () => {
   expect(await screen.findByText('1/2')).toBeVisible();
 });
 
+it('removes a pass that a manager revoked when the list is shown again', async () => {
+  const api = new FakeApi();
+  const pass = addGuestPass(api.state);
+  const { user } = await renderApp({ url, api });
+  await user.press(await screen.findByText('Maria Lopez'));
+  pass.status = 'revoked';
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('No active passes')).toBeVisible();
+});
+
 it('requests the next page at the end of the list', async () => {
   const api = new FakeApi();
   Array.from({ length: 51 }, () =>

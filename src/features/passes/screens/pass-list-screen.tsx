@@ -20,7 +20,10 @@ import {
   type PassSegment,
 } from '../components/pass-list';
 import { ScopePicker } from '../components/scope-picker';
-import { usePassList } from '../hooks/use-pass-list';
+import {
+  usePassList,
+  useRefetchPassListsOnFocus,
+} from '../hooks/use-pass-list';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -37,6 +40,7 @@ export function PassListScreen(): ReactElement {
   const scope = isManager ? selectedScope : 'own';
   const allPassesQuery = usePassList({ scope });
   const hasNoPasses = allPassesQuery.data?.length === 0;
+  useRefetchPassListsOnFocus();
 
   return (
     <TabScreen

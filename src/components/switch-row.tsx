@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 
 import { useTheme } from '../theme';
 import { ListRow } from './list-row';
@@ -20,6 +20,7 @@ export function SwitchRow({
   isDisabled = false,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // The preview's Switch takes the thumb color of the on state from activeThumbColor.
   const thumbColors = {
     thumbColor: colors.onFill,
     activeThumbColor: colors.onFill,
@@ -38,8 +39,14 @@ export function SwitchRow({
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
           ios_backgroundColor={colors.inputBorder}
           {...thumbColors}
+          style={isDisabled && styles.disabled}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS dims a disabled switch itself; elsewhere the custom colors override that.
+  disabled: { opacity: Platform.OS === 'ios' ? 1 : 0.45 },
+});

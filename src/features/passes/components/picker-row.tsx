@@ -4,7 +4,12 @@ import { Keyboard, View } from 'react-native';
 
 import { Icon, ListRow, PressableScale, Text } from '../../../components';
 import { type DateTimePickerProps, useServices } from '../../../services';
-import { createThemedStyles, minHeights, spacing } from '../../../theme';
+import {
+  createThemedStyles,
+  minHeights,
+  spacing,
+  useIsLargeText,
+} from '../../../theme';
 
 interface PickerRowProps extends Pick<
   DateTimePickerProps,
@@ -28,6 +33,7 @@ export function PickerRow({
 }: PickerRowProps): ReactElement {
   const { t } = useTranslation('passes');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { title } = pickerProps;
@@ -49,7 +55,9 @@ export function PickerRow({
         footnote={subtitle}
         error={error}
         trailing={
-          <View style={styles.controls}>
+          <View
+            style={[styles.controls, !isLargeText && styles.inlineControls]}
+          >
             {resetAction && (
               <PressableScale
                 aria-label={resetAction.label}
@@ -91,7 +99,8 @@ export function PickerRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center' },
+  inlineControls: { maxWidth: '76%' },
+  controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   resetButton: {
     width: minHeights.touchTarget,
     height: minHeights.touchTarget,

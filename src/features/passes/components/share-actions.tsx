@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, showToast } from '../../../components';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { useTrackUsage } from '../../usage/use-track-usage';
 import type { GuestPass } from '../pass-state';
 import { formatShareMessage } from '../pass-text';
@@ -24,6 +24,7 @@ export function ShareActions({
   const { t } = useTranslation('passes');
   const { sharing, clipboard, haptics } = useServices();
   const { community } = useMembership();
+  const isLargeText = useIsLargeText();
   const trackUsage = useTrackUsage();
 
   const shareMutation = useMutation({
@@ -70,7 +71,7 @@ export function ShareActions({
         isBusy={pendingContent === 'imageAndLink'}
         isDisabled={pendingContent === 'image'}
         onPress={() => shareMutation.mutate('imageAndLink')}
-        style={styles.shareButton}
+        style={isLargeText ? styles.fullWidthShareButton : styles.shareButton}
       />
       <IconButton
         variant="square"
@@ -91,6 +92,7 @@ export function ShareActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shareButton: { flex: 1 },
+  fullWidthShareButton: { width: '100%' },
 });

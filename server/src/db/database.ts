@@ -9,6 +9,8 @@ import type { Logger } from '../logger.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** The system default of 2 hours would leave a query to an unreachable host pending that long. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -21,6 +23,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   const logConnectionError = (error: Error): void => {
     logger.warn({ err: error }, 'database connection failed');
@@ -29,5 +32,25 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // The pool's listener covers idle clients only. Without a listener of its
   // own, a client that fails inside a transaction terminates the process.
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  db.transaction = createTransactionRunner(pool);
+  return db;
+}
+
+/**
+ * Drizzle's own transaction on a pool never releases the client when BEGIN
+ * fails, so each lost connection would shrink the pool for good.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  return async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(
+        runQueries,
+        config,
+      );
+    } finally {
+      client.release();
+    }
+  };
 }

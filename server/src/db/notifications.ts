@@ -118,6 +118,7 @@ export class NotificationListener extends EventEmitter<
         await client.query('select 1');
       } else {
         await this.openClient();
+        this.logger.info('LISTEN connection restored');
         this.emit('reconnected');
       }
     } catch (error) {

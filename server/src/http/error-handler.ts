@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler, Request } from 'express';
+import { isConnectionError } from '../db/errors.js';
 import type { Logger } from '../logger.js';
 import { ApiError } from './api-error.js';
 
@@ -20,7 +21,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express recognizes an error handler by its four parameters.
   return (error: unknown, request, response, _next) => {
     const apiError = toApiError(error);
-    if (apiError.errorCode === 'internal_error') {
+    if (apiError !== error && apiError.status >= 500) {
       // The route pattern is logged, not the URL, which can hold a token.
       const route = (request.route as { path: string } | undefined)?.path;
       logger.error(
@@ -45,6 +46,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isConnectionError(error)) {
+    return new ApiError(
+      'service_unavailable',
+      'no database connection is available',
+    );
   }
   const { status = 500, type = 'invalid URL', limit } = error as HttpError;
   if (status === 413) {

@@ -3,7 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '../../clock.js';
 import type { Database } from '../../db/database.js';
-import { isUniqueViolation } from '../../db/errors.js';
+import { isForeignKeyViolation, isUniqueViolation } from '../../db/errors.js';
 import {
   EVENT_IDEMPOTENCY_INDEX,
   type GateEvent,
@@ -105,7 +105,10 @@ export async function validateScan(
     : validateScan(context, secretHash, { qrPayload, scanId });
 }
 
-/** Returns false when the pass changed or the same scanId was recorded concurrently. */
+/**
+ * Returns false when, since the read, the pass changed, the same scanId was
+ * recorded, or a row that the event references was deleted.
+ */
 async function recordScan(
   db: Database,
   event: GateEvent,
@@ -121,7 +124,10 @@ async function recordScan(
   } catch (error) {
     // The violation rolls the use back too. ON CONFLICT DO NOTHING would count
     // the use and drop its event.
-    if (isUniqueViolation(error, EVENT_IDEMPOTENCY_INDEX)) {
+    if (
+      isUniqueViolation(error, EVENT_IDEMPOTENCY_INDEX) ||
+      isForeignKeyViolation(error)
+    ) {
       return false;
     }
     throw error;

@@ -8,7 +8,7 @@ import type { Context, Dependencies } from './dependencies.js';
 import { ControllerChannel } from './features/controllers/controller-channel.js';
 import { EventStreams } from './features/events/event-streams.js';
 import { createScanRateLimiter } from './features/scans/validate-scan.js';
-import { startJobRunner } from './jobs/job-runner.js';
+import { JobRunner } from './jobs/job-runner.js';
 
 /** Longer than the open command's timeout, so that pending opens get an answer. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -46,7 +46,8 @@ export async function startServer(
     eventStreams: new EventStreams(dependencies, listener),
     scanRateLimiter: createScanRateLimiter(),
   };
-  const jobRunner = await startJobRunner(context, isCronEnabled);
+  const jobRunner = new JobRunner(context, isCronEnabled);
+  await jobRunner.start();
   const channel = new ControllerChannel(context);
 
   const app = createApp(context);

@@ -46,3 +46,18 @@ export async function enqueueJobs(
     from json_array_elements(${JSON.stringify(payloads)}) as payload
   `);
 }
+
+/**
+ * Releases the jobs that have been locked since before `cutoff`, whose instance
+ * has died or lost its connection. The queue itself would wait 4 hours.
+ */
+export async function unlockAbandonedJobs(
+  db: Queryable,
+  cutoff: Date,
+): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where locked_at < ${cutoff}
+  `);
+}

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
-import { createTestCommunity } from '../../test/fixtures.js';
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createTestCommunity, createTestEmail } from '../../test/fixtures.js';
 import { useTestServer } from '../../test/test-server.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock.js';
 import { controllers, guestPasses, openCommands } from '../db/schema/index.js';
@@ -8,7 +8,44 @@ import { runSweep } from './sweep.js';
 
 const server = useTestServer();
 
+/** Starts an invite mail job that does not finish during the test. */
+async function startBlockedJob() {
+  const { manager } = await createTestCommunity(server);
+  const sendMail = vi
+    .spyOn(server.mailSender, 'sendMail')
+    .mockImplementationOnce(
+      () => new Promise((resolve) => server.cleanupCallbacks.push(resolve)),
+    );
+  onTestFinished(() => sendMail.mockRestore());
+  await manager
+    .post('/invites', { email: createTestEmail(), unit: '7', role: 'resident' })
+    .expect(201);
+  await vi.waitUntil(() => sendMail.mock.calls.length, { timeout: 10_000 });
+  return sendMail;
+}
+
 describe('runSweep', () => {
+  it('lets a job that has been locked for 3 minutes run again', async () => {
+    const sendMail = await startBlockedJob();
+    server.clock.advanceBy(3 * MINUTE_MS);
+
+    await runSweep(server.context);
+
+    await expect.poll(() => sendMail).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps the lock of a job that has run for 1 minute', async () => {
+    await startBlockedJob();
+    server.clock.advanceBy(MINUTE_MS);
+
+    await runSweep(server.context);
+
+    const { rows } = await server.db.execute(
+      sql`select attempts from graphile_worker.jobs where task_identifier = 'send_invite_mail' and locked_at is not null`,
+    );
+    expect(rows).toContainEqual({ attempts: 1 });
+  });
+
   it.each([
     [23, 'active'],
     [24, 'expired'],

@@ -1,5 +1,5 @@
 import { and, eq, isNull, lt, lte, sql } from 'drizzle-orm';
-import { addMilliseconds, DAY_MS } from '../clock.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../clock.js';
 import {
   authorizationCodes,
   controllers,
@@ -10,9 +10,11 @@ import {
 } from '../db/schema/index.js';
 import type { Context } from '../dependencies.js';
 import { timeOutAbandonedCommands } from '../features/gates/settle-command.js';
-import type { TaskDefinition } from './jobs.js';
+import { unlockAbandonedJobs, type TaskDefinition } from './jobs.js';
 
 const UNPAIRED_CONTROLLER_RETENTION_MS = 30 * DAY_MS;
+/** Longer than any job runs, and shorter than a push's lifetime. */
+const JOB_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export const sweepTask: TaskDefinition = {
   name: 'sweep',
@@ -25,6 +27,7 @@ export async function runSweep(context: Context): Promise<void> {
   const now = context.clock.getNow();
 
   await timeOutAbandonedCommands(context);
+  await unlockAbandonedJobs(db, addMilliseconds(now, -JOB_LOCK_TIMEOUT_MS));
   await db
     .update(guestPasses)
     .set({ status: 'expired' })

@@ -27,6 +27,17 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
+  // A fault test's two instances hold up to 22 of PostgreSQL's default 100 connections.
+  workers: 2,
+  projects: [
+    { name: 'app', testIgnore: 'faults/**' },
+    { name: 'server build', testMatch: 'faults/build.setup.ts' },
+    {
+      name: 'faults',
+      testMatch: 'faults/*.spec.ts',
+      dependencies: ['server build'],
+    },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,

@@ -10,20 +10,34 @@ const SERVER_ENV_FILE = new URL('../../server/.env', import.meta.url);
 
 export interface TestDatabase {
   url: string;
+  /** Runs one statement on a connection of its own, and returns the rows. */
+  query(statement: string): Promise<pg.QueryResultRow[]>;
+  terminateConnections(): Promise<void>;
+  /** Affects new connections only. */
+  setAcceptingConnections(isAccepting: boolean): Promise<void>;
   drop(): Promise<void>;
 }
 
 /** Creates an empty database on the PostgreSQL server of DATABASE_URL. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `gatepost_e2e_${randomUUID().replaceAll('-', '')}`;
-  await runStatement(getDatabaseUrl('postgres'), `CREATE DATABASE ${name}`);
+  const url = getDatabaseUrl(name);
+  const runMaintenanceStatement = async (statement: string): Promise<void> => {
+    await runStatement(getDatabaseUrl('postgres'), statement);
+  };
+  await runMaintenanceStatement(`CREATE DATABASE ${name}`);
   return {
-    url: getDatabaseUrl(name),
-    drop: () =>
-      runStatement(
-        getDatabaseUrl('postgres'),
-        `DROP DATABASE ${name} WITH (FORCE)`,
+    url,
+    query: (statement) => runStatement(url, statement),
+    terminateConnections: () =>
+      runMaintenanceStatement(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND backend_type = 'client backend'`,
       ),
+    setAcceptingConnections: (isAccepting) =>
+      runMaintenanceStatement(
+        `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAccepting}`,
+      ),
+    drop: () => runMaintenanceStatement(`DROP DATABASE ${name} WITH (FORCE)`),
   };
 }
 
@@ -43,7 +57,7 @@ function getDatabaseUrl(databaseName: string): string {
 async function runStatement(
   databaseUrl: string,
   statement: string,
-): Promise<void> {
+): Promise<pg.QueryResultRow[]> {
   const client = new pg.Client(databaseUrl);
   await client.connect().catch((cause: unknown) => {
     const { host } = new URL(databaseUrl);
@@ -53,7 +67,7 @@ async function runStatement(
     );
   });
   try {
-    await client.query(statement);
+    return (await client.query(statement)).rows;
   } finally {
     await client.end();
   }

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 const SIGN_IN_CODE_PATTERN = /^\d{6}\b/;
 
-interface Mail {
+export interface Mail {
   to: string;
   subject: string;
   text: string;
@@ -16,9 +16,14 @@ interface Push {
   data: Record<string, string>;
 }
 
+export interface Messages {
+  mails: Mail[];
+  pushes: Push[];
+}
+
 /** The mail and pushes that the server has sent, newest first. */
 export class Inbox {
-  constructor(private readonly url: string) {}
+  constructor(private readonly fetchMessages: () => Promise<Messages>) {}
 
   async listMails(email: string): Promise<Mail[]> {
     const { mails } = await this.fetchMessages();
@@ -48,10 +53,5 @@ export class Inbox {
     return mails.flatMap(
       (mail) => SIGN_IN_CODE_PATTERN.exec(mail.subject) ?? [],
     );
-  }
-
-  private async fetchMessages(): Promise<{ mails: Mail[]; pushes: Push[] }> {
-    const response = await fetch(`${this.url}/messages`);
-    return response.json() as Promise<{ mails: Mail[]; pushes: Push[] }>;
   }
 }

@@ -1,0 +1,240 @@
+import type { Page } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+
+import { decodeQrCode, expect, getData, test } from './harness/index.js';
+
+// Playwright does not compile the app's modules, which are outside this ESM package.
+const { computeTotp, TOTP_STEP_MS } = requireTypeScript(
+  '../src/features/dashboard/totp.ts',
+  import.meta.url,
+);
+
+const MINUTE_MS = 60_000;
+
+function getOpenButton(page: Page) {
+  return page.getByRole('button', { name: 'Open gate, Main gate' });
+}
+
+function readResidentCode(page: Page): Promise<string> {
+  return decodeQrCode(
+    page.getByRole('img', { name: 'Your gate pass QR code' }),
+  );
+}
+
+/** Launches the app again, with its stored data and no route to the server. */
+async function relaunchOffline(page: Page, serverUrl: string): Promise<void> {
+  await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => localStorage['gatepost.queryCache']))
+    .toContain('Main gate');
+  await page.route(`${serverUrl}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(/^Offline ·/)).toBeVisible();
+}
+
+test.describe('Open gate', () => {
+  test('closes the relay and adds the event to Recent activity', async ({
+    page,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+
+    await getOpenButton(page).click();
+
+    await expect(
+      page.getByRole('button', { name: 'Gate opened' }),
+    ).toBeDisabled();
+    await expect(page.getByText('You opened the gate')).toBeVisible();
+    expect(controller.relayClosureCount).toBe(1);
+  });
+
+  test('acceptance check 4: a disconnected controller shows "Gate controller offline" and opens nothing', async ({
+    page,
+    signIn,
+    manager,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    await expect(page.getByText('Online', { exact: true })).toBeVisible();
+    controller.setConnected(false);
+    await expect
+      .poll(async () => (await getData(manager.api.GET('/gates'))).items)
+      .toMatchObject([{ controller: { status: 'offline' } }]);
+
+    await getOpenButton(page).click();
+
+    await expect(page.getByText('Gate controller offline')).toBeVisible();
+    expect((await getData(manager.api.GET('/events'))).items).toEqual([]);
+    expect(controller.relayClosureCount).toBe(0);
+  });
+
+  test('shows "Gate didn\'t respond" and logs one failed event without an acknowledgement', async ({
+    page,
+    signIn,
+    manager,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    controller.setAcknowledging(false);
+
+    await getOpenButton(page).click();
+
+    await expect(page.getByRole('button', { name: 'Opening…' })).toBeDisabled();
+    await expect(page.getByText("Gate didn't respond").first()).toBeVisible({
+      timeout: 30_000,
+    });
+    expect((await getData(manager.api.GET('/events'))).items).toMatchObject([
+      { result: 'failed' },
+    ]);
+    expect(controller.relayClosureCount).toBe(0);
+  });
+
+  test('works on a phone whose clock is 11 minutes slow', async ({
+    page,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await page.clock.setSystemTime(Date.now() - 11 * MINUTE_MS);
+    await signIn(resident);
+
+    await getOpenButton(page).click();
+
+    await expect.poll(() => controller.relayClosureCount).toBe(1);
+  });
+});
+
+test.describe('personal code', () => {
+  test('opens the gate from the full-screen view', async ({
+    page,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    await page.getByRole('button', { name: /full screen/ }).click();
+
+    const qrPayload = await decodeQrCode(
+      page.getByRole('img', { name: /Full-screen QR code/ }),
+    );
+
+    expect((await controller.scanCode(qrPayload)).result).toBe('opened');
+  });
+
+  test('acceptance check 9: a code captured 2 minutes earlier is denied', async ({
+    page,
+    server,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    await relaunchOffline(page, server.url);
+    // Offline, the app cannot correct its clock and shows the code of that time.
+    await page.clock.setSystemTime(Date.now() - 2 * MINUTE_MS);
+    await page.reload();
+
+    const outcome = await controller.scanCode(await readResidentCode(page));
+
+    expect(outcome).toMatchObject({ result: 'denied', reason: 'expired' });
+  });
+
+  test('opens the gate after an offline cold start, which disables the button', async ({
+    page,
+    server,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+
+    await relaunchOffline(page, server.url);
+
+    await expect(getOpenButton(page)).toBeDisabled();
+    const outcome = await controller.scanCode(await readResidentCode(page));
+    expect(outcome.result).toBe('opened');
+  });
+
+  test('opens the gate from an offline phone whose clock is 11 minutes fast', async ({
+    page,
+    server,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + 11 * MINUTE_MS);
+    await signIn(resident);
+
+    await relaunchOffline(page, server.url);
+
+    const phoneTimeMs = await page.evaluate(() => Date.now());
+    expect(phoneTimeMs).toBeGreaterThan(Date.now() + 10 * MINUTE_MS);
+    const outcome = await controller.scanCode(await readResidentCode(page));
+    expect(outcome.result).toBe('opened');
+  });
+
+  test("the server accepts the app's TOTP for 25 generated secrets", async ({
+    resident,
+    controller,
+  }) => {
+    async function scanWithNewSecret(): Promise<string> {
+      const { membershipId, secret } = await getData(
+        resident.api.POST('/me/resident-pass/regenerate'),
+      );
+      const step = Math.floor(Date.now() / TOTP_STEP_MS);
+      const totp = computeTotp(secret, step);
+      return (await controller.scanCode(`R.${membershipId}.${totp}`)).result;
+    }
+
+    // Sequential, because each new secret invalidates the previous one.
+    const results: string[] = [];
+    while (results.length < 25) results.push(await scanWithNewSecret());
+
+    expect(results).toEqual(Array(25).fill('opened'));
+  });
+});
+
+test.describe('Wallet pass', () => {
+  test('Add to Wallet downloads a .pkpass file', async ({
+    page,
+    signIn,
+    resident,
+  }) => {
+    await signIn(resident);
+    const responsePromise = page
+      .context()
+      .waitForEvent('response', (response) =>
+        response.url().includes('/wallet/download/'),
+      );
+
+    await page.getByRole('button', { name: 'Add to Wallet' }).click();
+
+    expect((await responsePromise).headers()['content-type']).toBe(
+      'application/vnd.apple.pkpass',
+    );
+  });
+
+  test('Regenerate invalidates the old code and Home shows a valid one', async ({
+    page,
+    signIn,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    const oldPayload = await readResidentCode(page);
+
+    await page.goto('/settings/wallet');
+    await page.getByRole('button', { name: 'Regenerate', exact: true }).click();
+    await page.getByRole('button', { name: 'Regenerate pass' }).click();
+    await expect(page.getByText('Your pass is regenerated')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    const newPayload = await readResidentCode(page);
+    expect((await controller.scanCode(oldPayload)).result).toBe('denied');
+    expect((await controller.scanCode(newPayload)).result).toBe('opened');
+  });
+});

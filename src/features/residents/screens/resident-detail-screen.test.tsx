@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../../dev/fake-api';
+import { createId } from '../../../../dev/fake-api/records';
+import {
+  createInvite,
+  createResident,
+} from '../../../../dev/fake-api/residents';
+import { renderApp } from '../../../../test/render-app';
+
+async function renderDetail(
+  resident = createResident(),
+  api = new FakeApi({ role: 'manager' }),
+) {
+  api.state.residents = [resident];
+  const app = await renderApp({ url: `/residents/${resident.id}`, api });
+  /** Presses the last button named `name`, which is the one in an open sheet. */
+  const pressButton = async (name: string) => {
+    const [button] = (await screen.findAllByRole('button', { name })).reverse();
+    await app.user.press(button);
+  };
+  return { ...app, pressButton };
+}
+
+describe('a member', () => {
+  it('is not suspended before the confirmation', async () => {
+    const { api, pressButton } = await renderDetail();
+
+    await pressButton('Suspend');
+
+    expect(screen.getByText('Their QR code and Wallet pass')).toBeOnTheScreen();
+    expect(api.getRequests('POST /residents/{membershipId}/suspend')).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['active', 'Suspend', 'Suspended'],
+    ['suspended', 'Reactivate', 'Active'],
+  ] as const)(
+    'with status %s changes after %s to %s',
+    async (status, action, expectedStatus) => {
+      const { pressButton } = await renderDetail(createResident({ status }));
+      await pressButton(action);
+
+      await pressButton(action);
+
+      expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    '2 active guest passes will be revoked',
+    'Still listed at Unit 22: Riya Patel',
+  ])('has a Remove sheet that says "%s"', async (expectedText) => {
+    const otherUnitResidents = [createResident({ name: 'Riya Patel' })];
+    const { pressButton } = await renderDetail(
+      createResident({ activePassCount: 2, otherUnitResidents }),
+    );
+
+    await pressButton('Remove');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('leaves the list after a removal', async () => {
+    const { pressButton } = await renderDetail();
+    await pressButton('Remove');
+
+    await pressButton('Remove');
+
+    expect(
+      await screen.findByRole('tab', { name: 'Active 0' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the edited unit', async () => {
+    const { user, pressButton } = await renderDetail();
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Unit 23 · Resident')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Passes', 'GET /passes'],
+    ['Activity', 'GET /events'],
+  ] as const)(
+    'has the tab %s, filtered by their membership',
+    async (name, operation) => {
+      const resident = createResident();
+      const { api, user } = await renderDetail(resident);
+
+      await user.press(await screen.findByRole('tab', { name }));
+
+      expect(api.getRequests(operation).at(-1)?.query.get('membershipId')).toBe(
+        resident.id,
+      );
+    },
+  );
+});
+
+describe("the user's own membership", () => {
+  async function demoteSelf(api: FakeApi) {
+    const ownResident = createResident({
+      id: api.state.membership.id,
+      role: 'manager',
+    });
+    const app = await renderDetail(ownResident, api);
+    await app.pressButton('Edit');
+    await app.user.press(screen.getByRole('radio', { name: /^Resident/ }));
+    return app;
+  }
+
+  it('explains why the only manager cannot be demoted', async () => {
+    const api = new FakeApi({ role: 'manager' });
+    api.failOperation('PATCH /residents/{membershipId}', {
+      status: 409,
+      errorCode: 'last_manager',
+    });
+    const { pressButton } = await demoteSelf(api);
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(/needs at least one active manager/),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns before a demotion', async () => {
+    await demoteSelf(new FakeApi({ role: 'manager' }));
+
+    expect(
+      screen.getByText(/You'll lose access to residents/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('an invite', () => {
+  it('changes from Expired to Invited after Resend', async () => {
+    const { pressButton } = await renderDetail(
+      createInvite({ isInviteExpired: true }),
+    );
+
+    await pressButton('Resend invite');
+
+    expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  });
+
+  it('leaves the list when canceled', async () => {
+    const { pressButton } = await renderDetail(createInvite());
+    await pressButton('Cancel invite');
+
+    await pressButton('Cancel invite');
+
+    expect(await screen.findByText('No pending invites')).toBeOnTheScreen();
+  });
+
+  it('that no longer exists says so', async () => {
+    await renderApp({
+      url: `/residents/${createId()}`,
+      api: new FakeApi({ role: 'manager' }),
+    });
+
+    expect(
+      await screen.findByText("This person isn't listed anymore"),
+    ).toBeOnTheScreen();
+  });
+});

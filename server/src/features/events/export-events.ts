@@ -8,8 +8,7 @@ import type { GateEventResponse } from './event-visibility.js';
 import { listEvents } from './list-events.js';
 import type { eventFiltersSchema } from './schemas.js';
 
-/** Small enough that a batch is collected before it reaches the old generation. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 const COLUMN_TITLES = [
   'Time',

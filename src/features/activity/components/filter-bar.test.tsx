@@ -134,3 +134,14 @@ it('clears the member filter of a link', async () => {
     await screen.findByRole('button', { name: 'Resident: Everyone' }),
   ).toBeVisible();
 });
+
+it('moves an active filter to the start of the row', async () => {
+  const { user } = await renderApp({ url });
+
+  await selectOption(user, 'Type', 'Declined');
+
+  const [firstChip] = screen.getAllByRole('button', {
+    name: /^(Date|Gate|Type):/,
+  });
+  expect(firstChip).toHaveAccessibleName('Type: Declined');
+});

@@ -33,6 +33,9 @@ export function FilterBar({
   const filterNames = FILTER_NAMES.filter(
     (name) => name !== 'member' || role === 'manager',
   );
+  // Active filters come first, so that none is hidden past the screen edge.
+  const activeNames = filterNames.filter((name) => selection[name]);
+  const inactiveNames = filterNames.filter((name) => !selection[name]);
 
   function getSheetProps<Name extends FilterName>(
     name: Name,
@@ -47,7 +50,8 @@ export function FilterBar({
 
   return (
     <>
-      <ChipRow>
+      {/* The key scrolls the row back to its start when the order changes. */}
+      <ChipRow key={activeNames.join()}>
         {hasActiveFilter(selection) && (
           <Chip
             icon="close"
@@ -56,7 +60,7 @@ export function FilterBar({
             onPress={() => onChange({})}
           />
         )}
-        {filterNames.map((name) => (
+        {[...activeNames, ...inactiveNames].map((name) => (
           <Chip
             key={name}
             label={labels[name]}

@@ -40,7 +40,7 @@ function MemberOptions({
   }
   // A person who has not joined has no events.
   const members = query.data.filter(({ status }) => status !== 'invited');
-  if (members.length === 0 && !query.hasNextPage) {
+  if (search !== '' && members.length === 0 && !query.hasNextPage) {
     return (
       <EmptyState
         icon="search-outline"

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../../dev/fake-api';
+import {
+  createInvite,
+  createResident,
+} from '../../../../dev/fake-api/residents';
+import { advanceTime, renderApp } from '../../../../test/render-app';
+
+async function openMemberSheet(residents) {
+  const api = new FakeApi({ role: 'manager' });
+  api.state.residents = residents;
+  const app = await renderApp({ url: '/activity', api });
+  await app.user.press(
+    await screen.findByRole('button', { name: 'Resident: Everyone' }),
+  );
+  await screen.findByRole('radio', { name: /Everyone/ });
+  return app;
+}
+
+it('requests the events of the selected member', async () => {
+  const member = createResident({ name: 'Sam Patel' });
+  const { api, user } = await openMemberSheet([member]);
+
+  await user.press(screen.getByRole('radio', { name: /Sam Patel/ }));
+  await advanceTime(1);
+
+  expect(api.getRequests('GET /events').at(-1).query.get('membershipId')).toBe(
+    member.id,
+  );
+});
+
+it('omits people who have not joined', async () => {
+  await openMemberSheet([createInvite({ name: 'Amara Okafor' })]);
+
+  expect(screen.queryByText('Amara Okafor')).toBeNull();
+});
+
+it('says so when the search matches nobody', async () => {
+  await openMemberSheet([createResident({ name: 'Sam Patel' })]);
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Zelda');
+  await advanceTime(250);
+
+  expect(await screen.findByText('No residents match')).toBeVisible();
+});

@@ -8,7 +8,7 @@ type ReasonTexts = Partial<
   Record<string, { label: string; explanation: string }>
 >;
 
-export interface EventText {
+interface EventText {
   title: string;
   /** Whose event it is, how the gate opened, or why it stayed closed. */
   summary: string;

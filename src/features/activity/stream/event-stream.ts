@@ -8,7 +8,7 @@ const SILENCE_TIMEOUT_MS = 35_000;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface EventStreamListener {
+interface EventStreamListener {
   /** Every event that commits from now on is delivered; earlier ones are not replayed. */
   onReady: () => void;
   onEvent: (event: GateEvent) => void;

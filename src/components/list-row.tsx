@@ -15,6 +15,8 @@ import { Text } from './text';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Truncates a title that has no good place to wrap, such as an email address. */
+  isTitleTruncated?: boolean;
   subtitle?: string;
   subtitleColor?: ColorName;
   /** A third, smaller line. */
@@ -36,6 +38,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  isTitleTruncated = false,
   subtitle,
   subtitleColor = 'textSecondary',
   footnote,
@@ -60,6 +63,7 @@ export function ListRow({
             <Text
               variant={leading || subtitle ? 'bodyStrong' : 'body'}
               color={titleColor}
+              numberOfLines={isTitleTruncated ? 1 : undefined}
             >
               {title}
             </Text>

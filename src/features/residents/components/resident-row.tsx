@@ -20,8 +20,9 @@ export function ResidentRow({
   const { t } = useTranslation('residents');
   const router = useRouter();
   const name = getDisplayName(resident);
-  const hasStatusPill =
-    resident.status !== impliedStatus || resident.isInviteExpired;
+  const unit = formatResidentUnit(resident.unit);
+  const { isInviteExpired } = resident;
+  const hasStatusPill = resident.status !== impliedStatus && !isInviteExpired;
   const rolePill = resident.role === 'manager' && (
     <Pill label={t('role.manager')} tone="info" />
   );
@@ -29,7 +30,9 @@ export function ResidentRow({
   return (
     <ListRow
       title={name}
-      subtitle={formatResidentUnit(resident.unit)}
+      isTitleTruncated={resident.name === null}
+      subtitle={isInviteExpired ? `${unit} · ${t('status.expired')}` : unit}
+      subtitleColor={isInviteExpired ? 'warning' : undefined}
       leading={<Avatar name={name} />}
       trailing={hasStatusPill ? <StatusPill resident={resident} /> : rolePill}
       hasChevron

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api';
 import { ScreenScrollView, SegmentedControl } from '../../../components';
+import { spacing } from '../../../theme';
 import { InviteActions } from './invite-actions';
 import {
   ReactivateAction,
@@ -29,7 +31,7 @@ export function ResidentSections({
   const { status } = resident;
 
   const header = (
-    <>
+    <View style={styles.header}>
       <ResidentHeader resident={resident} />
       {status !== 'invited' && (
         <SegmentedControl
@@ -42,7 +44,7 @@ export function ResidentSections({
           onChange={setSection}
         />
       )}
-    </>
+    </View>
   );
 
   if (section === 'passes') {
@@ -64,3 +66,5 @@ export function ResidentSections({
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -96,7 +96,7 @@ describe('preview', () => {
       errorCode: 'internal_error',
     });
     const { pressButton } = await chooseFile(api);
-    await screen.findByText("We couldn't import owners.csv");
+    await screen.findByText("We couldn't read that file");
     api.restoreOperation('POST /invites/preview');
 
     await pressButton('Retry');

@@ -68,9 +68,7 @@ export function ImportScreen(): ReactElement {
           <EmptyState
             icon="alert-circle-outline"
             tone="danger"
-            title={t('import.failedTitle', {
-              fileName: preview.variables.name,
-            })}
+            title={t('import.failedTitle')}
             message={errorMessage}
             action={
               isFileError(preview.error)

@@ -66,7 +66,7 @@ describe('ResidentListScreen', () => {
     });
 
     expect(
-      await screen.findByText('Bring your community on board'),
+      await screen.findByText('Invite everyone at once'),
     ).toBeOnTheScreen();
   });
 

@@ -37,7 +37,7 @@ export function ResidentListScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const list = useResidentList(status, search);
-  const { data: counts } = useResidentCounts(search);
+  const { data: counts, refetch: refetchCounts } = useResidentCounts(search);
   const invalidateResidents = useInvalidateResidents();
 
   // The tab stays mounted while invitees sign in and other managers make changes.
@@ -47,6 +47,8 @@ export function ResidentListScreen(): ReactElement {
 
   function selectStatus(selectedStatus: ListedStatus): void {
     router.setParams({ status: selectedStatus });
+    // The selected list reloads, and its count must agree with it.
+    void refetchCounts();
   }
 
   function formatSegmentLabel(segmentStatus: ListedStatus): string {
@@ -60,7 +62,7 @@ export function ResidentListScreen(): ReactElement {
   }
 
   function renderHeader(): ReactElement | undefined {
-    if (!counts || search !== '') {
+    if (!counts || search !== '' || status === 'suspended') {
       return undefined;
     }
     if (counts.expiredInviteCount > 0) {

@@ -189,6 +189,12 @@ describe('columns', () => {
 });
 
 describe('rows', () => {
+  it('reads two semicolon-separated columns under title rows', async () => {
+    const row = await readFirstRow('Owners\nMay 4, 2027\n\nName;Email\nReed, Amy;amy@example.com');
+
+    expect(row).toMatchObject({ name: 'Amy Reed', email: 'amy@example.com' });
+  });
+
   it('reads a file with mixed line endings', async () => {
     const csv = 'Email,Unit\r\namy@example.com,1\nbo@example.com,2\r\n';
 

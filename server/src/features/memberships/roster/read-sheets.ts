@@ -35,10 +35,11 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
 }
 
 function readCsv(file: Uint8Array): Sheet {
-  const text = decode(file, detect(file) ?? 'utf-8');
-  const { data, errors } = Papa.parse<string[]>(
-    text.replace(/\r\n?/g, '\n').trimEnd(),
-  );
+  const text = decode(file, detect(file) ?? 'utf-8').replace(/\r\n?/g, '\n');
+  // Title and blank rows have no delimiters and would mislead Papa's choice.
+  const tableLines = text.split('\n').filter((line) => /@|mail/i.test(line));
+  const { delimiter } = Papa.parse(tableLines.join('\n'), { preview: 1 }).meta;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   // A malformed quote merges the following rows into one cell.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) {

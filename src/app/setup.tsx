@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { SetupScreen as default } from '../features/community/screens/setup-screen';

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { SettingsScreen as default } from '../../../features/profile/screens/settings-screen';

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { NewGateScreen as default } from '../../../features/community/screens/new-gate-screen';

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { CommunitySettingsScreen as default } from '../../../features/community/screens/community-settings-screen';

@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { GateScreen as default } from '../../../../features/community/screens/gate-screen';

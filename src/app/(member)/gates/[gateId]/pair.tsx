@@ -1,3 +1,1 @@
-export default function EmptyRoute(): null {
-  return null;
-}
+export { PairControllerScreen as default } from '../../../../features/community/screens/pair-controller-screen';

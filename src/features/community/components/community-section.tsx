@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage, type Schemas, useIsOffline } from '../../../api';
+import {
+  Banner,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  Section,
+} from '../../../components';
+import { useMembership } from '../../../session';
+import { ControllerStatusPill } from '../../dashboard/components/controller-status-pill';
+import { useGates } from '../hooks/use-gates';
+import { useLastSeen } from '../hooks/use-last-seen';
+
+function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const router = useRouter();
+  const lastSeen = useLastSeen(gate.controller);
+
+  function getSubtitle(): string {
+    if (gate.controller?.status !== 'offline' || !lastSeen) {
+      return t('gate.opensFor', { count: gate.openSeconds });
+    }
+    return lastSeen === t('common:time.justNow')
+      ? t('gate.lastSeenJustNow')
+      : t('gate.lastSeen', { lastSeen });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="hardware-chip-outline" />}
+      title={gate.name}
+      subtitle={getSubtitle()}
+      trailing={<ControllerStatusPill controller={gate.controller} />}
+      hasChevron
+      onPress={() => router.push(`/gates/${gate.id}`)}
+    />
+  );
+}
+
+/** The manager's part of the Settings tab. */
+export function CommunitySection(): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const { community } = useMembership();
+  const gates = useGates();
+
+  return (
+    <Section title={community.name}>
+      {gates.isLoading ? (
+        <ListSkeleton rowCount={3} />
+      ) : (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="business-outline" />}
+            title={t('settings.title')}
+            subtitle={t('settings.summary')}
+            hasChevron
+            onPress={() => router.push('/settings/community')}
+          />
+          {gates.data?.map((gate) => <GateRow key={gate.id} gate={gate} />)}
+          <ListRow
+            leading={<IconTile icon="add" tone="accent" />}
+            title={t('gate.add')}
+            subtitle={gates.data?.length === 0 ? t('gate.none') : undefined}
+            isDisabled={isOffline}
+            onPress={() => router.push('/gates/new')}
+          />
+        </ListGroup>
+      )}
+      {gates.isError && !isOffline && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t('gate.loadFailed', {
+            reason: getErrorMessage(gates.error),
+          })}
+          action={{
+            label: t('common:retry'),
+            onPress: () => void gates.refetch(),
+          }}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { ListRow, Stepper } from '../../../components';
+
+interface StepperRowProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, number>;
+  title: string;
+  subtitle: string;
+  range: { min: number; max: number };
+}
+
+export function StepperRow<Values extends FieldValues>({
+  control,
+  name,
+  title,
+  subtitle,
+  range,
+}: StepperRowProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      error={fieldState.error?.message}
+      trailing={
+        <Stepper
+          label={title}
+          value={field.value}
+          onChange={field.onChange}
+          {...range}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormTextField,
+  ListGroup,
+  Section,
+  showToast,
+  SwitchRow,
+} from '../../../components';
+import { useMembership, useRefreshAccount } from '../../../session';
+import { DestructiveRow } from '../components/destructive-row';
+import { PassExpiryRow } from '../components/pass-expiry-row';
+import { SettingsForm } from '../components/settings-form';
+import { StepperRow } from '../components/stepper-row';
+import { TimeZoneField } from '../components/time-zone-field';
+import {
+  useDeleteCommunity,
+  useUpdateCommunity,
+} from '../hooks/use-community-mutations';
+import { useSuccessEffect } from '../hooks/use-success-effect';
+import { communitySettingsFormSchema, PASS_USES_RANGE } from '../schemas';
+
+export function CommunitySettingsScreen(): ReactElement {
+  const { t } = useTranslation('community');
+  const router = useRouter();
+  const refreshAccount = useRefreshAccount();
+  const { community } = useMembership();
+  const update = useUpdateCommunity();
+  const deletion = useDeleteCommunity();
+  const { name, timezone, defaultPassHours, maxPassUses, residentsSeeAll } =
+    community;
+  const form = useForm({
+    resolver: zodResolver(communitySettingsFormSchema),
+    defaultValues: {
+      name,
+      timezone,
+      defaultPassHours,
+      maxPassUses,
+      residentsSeeAll,
+    },
+  });
+  const { control } = form;
+
+  useSuccessEffect(deletion, () => {
+    showToast({ tone: 'success', title: t('settings.delete.done') });
+    router.dismissTo('/');
+    void refreshAccount();
+  });
+
+  return (
+    <SettingsForm
+      title={t('settings.title')}
+      form={form}
+      update={update}
+      isRecordDeleted={deletion.isSuccess}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('settings.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <Controller
+        control={control}
+        name="timezone"
+        render={({ field }) => (
+          <TimeZoneField value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Section title={t('settings.passes')} footer={t('settings.passesHint')}>
+        <ListGroup>
+          <Controller
+            control={control}
+            name="defaultPassHours"
+            render={({ field }) => (
+              <PassExpiryRow hours={field.value} onChange={field.onChange} />
+            )}
+          />
+          <StepperRow
+            control={control}
+            name="maxPassUses"
+            title={t('settings.maxUses')}
+            subtitle={t('settings.maxUsesHint')}
+            range={PASS_USES_RANGE}
+          />
+        </ListGroup>
+      </Section>
+      <Section title={t('settings.privacy')}>
+        <ListGroup>
+          <Controller
+            control={control}
+            name="residentsSeeAll"
+            render={({ field }) => (
+              <SwitchRow
+                title={t('settings.residentsSeeAll')}
+                subtitle={t('settings.residentsSeeAllHint')}
+                value={field.value}
+                onValueChange={field.onChange}
+              />
+            )}
+          />
+        </ListGroup>
+      </Section>
+      <ListGroup>
+        <DestructiveRow
+          icon="trash-outline"
+          label={t('settings.delete.label')}
+          question={t('settings.delete.question', { name })}
+          consequences={t('settings.delete.consequences')}
+          mutation={deletion}
+        />
+      </ListGroup>
+    </SettingsForm>
+  );
+}

@@ -1,0 +1,68 @@
+import { IANAZone } from 'luxon';
+
+// Hermes has no Intl.supportedValuesOf, so the IANA zones are listed with their CLDR names.
+import namesAndCountries from './names-and-countries.json';
+import usStates from './us-states.json';
+
+const MAX_RESULT_COUNT = 25;
+
+const namesAndCountriesById: Record<string, string[]> = namesAndCountries;
+const usStatesById: Record<string, string> = usStates;
+const commonIds = Object.keys(usStatesById);
+const allIds = [...new Set([...commonIds, ...Object.keys(namesAndCountries)])];
+
+interface TimeZoneLabel {
+  /** "Pacific Time" */
+  name: string;
+  /** "Los Angeles, United States" */
+  location: string;
+}
+
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** A zone that is not listed, such as the alias Asia/Calcutta, is labelled from `id`. */
+export function getTimeZoneLabel(id: string): TimeZoneLabel {
+  const city = id.slice(id.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const [name, country] = namesAndCountriesById[id] ?? [];
+  return name
+    ? { name, location: `${city}, ${country}` }
+    : { name: city, location: id };
+}
+
+/** Lower-case words without diacritics. */
+function splitWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+}
+
+function matchesSearch(id: string, searchWords: string[]): boolean {
+  const { name, location } = getTimeZoneLabel(id);
+  const words = splitWords(
+    `${name} ${location} ${id} ${usStatesById[id] ?? ''}`,
+  );
+  return searchWords.every((searchWord) =>
+    words.some((word) => word.startsWith(searchWord)),
+  );
+}
+
+/**
+ * The ids of the zones that match `search` and that this phone can format.
+ * An empty `search` returns `selectedId`, the phone's zone and the common zones.
+ */
+export function searchTimeZones(search: string, selectedId: string): string[] {
+  const searchWords = splitWords(search);
+  if (searchWords.length === 0) {
+    return [...new Set([selectedId, getDeviceTimeZone(), ...commonIds])];
+  }
+  return allIds
+    .filter((id) => matchesSearch(id, searchWords))
+    .slice(0, MAX_RESULT_COUNT)
+    .filter((id) => IANAZone.create(id).isValid);
+}

@@ -39,11 +39,10 @@ export const communityHandlers: Handlers = {
   'DELETE /gates/{gateId}': (state, { params }) => {
     state.gates = state.gates.filter(({ id }) => id !== params.gateId);
   },
-  'POST /controllers/pair': ({ gates, nextPairedController }, { body }) =>
-    updateGate(gates, body.gateId, {
-      controllerId: nextPairedController.id,
-      controller: nextPairedController,
-    }),
+  'POST /controllers/pair': ({ gates }, { body }) => {
+    const { controllerId, controller } = createGate();
+    return updateGate(gates, body.gateId, { controllerId, controller });
+  },
   'DELETE /controllers/{controllerId}': ({ gates }, { params }) => {
     const gate = gates.find(
       ({ controllerId }) => controllerId === params.controllerId,

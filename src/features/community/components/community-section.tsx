@@ -63,7 +63,9 @@ export function CommunitySection(): ReactElement {
             hasChevron
             onPress={() => router.push('/settings/community')}
           />
-          {gates.data?.map((gate) => <GateRow key={gate.id} gate={gate} />)}
+          {gates.data?.map((gate) => (
+            <GateRow key={gate.id} gate={gate} />
+          ))}
           <ListRow
             leading={<IconTile icon="add" tone="accent" />}
             title={t('gate.add')}

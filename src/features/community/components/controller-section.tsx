@@ -18,10 +18,16 @@ export function ControllerSection({
   return (
     <Section title={t('controller.title')}>
       {controller?.status === 'offline' && !isOffline && (
-        <Banner icon="warning-outline" message={t('controller.offlineAdvice')} />
+        <Banner
+          icon="warning-outline"
+          message={t('controller.offlineAdvice')}
+        />
       )}
       {!controller && (
-        <Banner icon="warning-outline" message={t('controller.unpairedAdvice')} />
+        <Banner
+          icon="warning-outline"
+          message={t('controller.unpairedAdvice')}
+        />
       )}
       <ControllerFacts controller={controller} />
       <Button

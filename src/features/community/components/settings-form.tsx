@@ -64,7 +64,9 @@ export function SettingsForm<Values extends FieldValues>({
     <FormScreen
       title={title}
       offlineDetail={t('offlineDetail')}
-      error={isDirty && update.error ? getErrorMessage(update.error) : undefined}
+      error={
+        isDirty && update.error ? getErrorMessage(update.error) : undefined
+      }
       footer={
         isDirty ? (
           <Button

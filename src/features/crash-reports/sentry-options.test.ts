@@ -26,6 +26,8 @@ async function captureEnvelope(error: Error): Promise<string> {
   sentry.init({
     ...options,
     enableNative: false,
+    // Its Promise polyfill would wait on the fake timers forever.
+    patchGlobalPromise: false,
     transport: () => ({ send, flush: async () => true }),
   });
   sentry.captureException(error);

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../api';
 import { spacing, useTheme } from '../theme';
 import { Banner } from './banner';
-import { QueryFallback, type QueryState } from './error-state';
+import { QueryFallback, type QueryState } from './query-fallback';
 import { FAB_CLEARANCE } from './fab';
 import { ListGroupItem } from './list-group';
 import { ScreenScrollView } from './screen';

@@ -10,7 +10,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const action = { label: t('retry'), onPress: onRetry };
 

@@ -103,7 +103,7 @@ export class EventStreams {
       ),
     };
     this.streams.add(stream);
-    sseSession.once('disconnected', () => this.close(stream));
+    sseSession.once('disconnected', () => this.closeStream(stream));
     sseSession.push({}, 'stream_ready');
   }
 
@@ -118,10 +118,10 @@ export class EventStreams {
   }
 
   private closeMatching(isMatch: (stream: EventStream) => boolean): void {
-    this.findMatching(isMatch).forEach((stream) => this.close(stream));
+    this.findMatching(isMatch).forEach((stream) => this.closeStream(stream));
   }
 
-  private close(stream: EventStream): void {
+  private closeStream(stream: EventStream): void {
     this.streams.delete(stream);
     clearInterval(stream.keepAliveTimer);
     stream.response.end();

@@ -8,7 +8,7 @@ import { openEventStream } from './event-stream';
 
 const STREAM_OPERATION = 'GET /events/stream';
 
-async function connect(api = new FakeApi()) {
+async function connectStream(api = new FakeApi()) {
   const listener = {
     onReady: jest.fn(),
     onEvent: jest.fn(),
@@ -50,7 +50,7 @@ afterEach(() => {
 });
 
 it('decodes an event whose chunks split a multi-byte character', async () => {
-  const { listener, sendBytes } = await connect();
+  const { listener, sendBytes } = await connectStream();
   const event = createEvent({ guestName: 'José' });
   const bytes = Buffer.from(
     `event: gate_event\ndata: ${JSON.stringify(event)}\n\n`,
@@ -65,7 +65,7 @@ it('decodes an event whose chunks split a multi-byte character', async () => {
 });
 
 it('reconnects within a second after the server ends the stream', async () => {
-  const { api, listener } = await connect();
+  const { api, listener } = await connectStream();
 
   closeEventStreams(api.state);
   await jest.advanceTimersByTimeAsync(1_000);
@@ -83,7 +83,7 @@ it.each([
 ])(
   'doubles the delay up to 30 s: after %d ms it has made %d requests',
   async (elapsedMs, expected) => {
-    const { getRequestCount } = await connect(createUnavailableApi());
+    const { getRequestCount } = await connectStream(createUnavailableApi());
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -92,7 +92,7 @@ it.each([
 );
 
 it('resets the delay after a successful connection', async () => {
-  const { api, listener } = await connect(createUnavailableApi());
+  const { api, listener } = await connectStream(createUnavailableApi());
   await jest.advanceTimersByTimeAsync(7_000);
   api.restoreOperation(STREAM_OPERATION);
   await jest.advanceTimersByTimeAsync(8_000);
@@ -110,7 +110,7 @@ it('waits for Retry-After', async () => {
     errorCode: 'rate_limited',
     retryAfterSeconds: 15,
   });
-  const { getRequestCount } = await connect(api);
+  const { getRequestCount } = await connectStream(api);
 
   await jest.advanceTimersByTimeAsync(14_999);
 
@@ -118,7 +118,7 @@ it('waits for Retry-After', async () => {
 });
 
 it('drops a link that is silent for 35 s', async () => {
-  const { listener } = await connect();
+  const { listener } = await connectStream();
 
   await jest.advanceTimersByTimeAsync(35_000);
 
@@ -126,7 +126,7 @@ it('drops a link that is silent for 35 s', async () => {
 });
 
 it('keeps a link that carries only comments', async () => {
-  const { listener, sendBytes } = await connect();
+  const { listener, sendBytes } = await connectStream();
   await jest.advanceTimersByTimeAsync(30_000);
 
   sendBytes(Buffer.from(':\n\n'));
@@ -141,7 +141,7 @@ it.each([
 ])(
   'makes no further request after it is closed while %s',
   async (_state, createApi) => {
-    const { close, getRequestCount } = await connect(createApi());
+    const { close, getRequestCount } = await connectStream(createApi());
 
     close();
     await jest.advanceTimersByTimeAsync(60_000);

@@ -79,11 +79,14 @@ export function openEventStream(
     }
     connection.abort();
     listener.onDisconnect();
-    retryTimer = setTimeout(connect, getRetryDelayMs(failureCount, error));
+    retryTimer = setTimeout(
+      openConnection,
+      getRetryDelayMs(failureCount, error),
+    );
     failureCount += 1;
   }
 
-  function connect(): void {
+  function openConnection(): void {
     connection = new AbortController();
     readStream(api, connection.signal, {
       onReady() {
@@ -94,7 +97,7 @@ export function openEventStream(
     }).then(scheduleReconnect, scheduleReconnect);
   }
 
-  connect();
+  openConnection();
   return () => {
     clearTimeout(retryTimer);
     connection.abort();

@@ -4,12 +4,16 @@ import { createGuestPass, expect, getData, test } from './harness/index.js';
 
 const PUSH_TIMEOUT_MS = 10_000;
 
-async function turnOnNotifications(page: Page): Promise<void> {
-  const registration = page.waitForResponse(
+function waitForRegistration(page: Page): Promise<unknown> {
+  return page.waitForResponse(
     (response) =>
       response.url().endsWith('/me/push-device') &&
       response.request().method() === 'PUT',
   );
+}
+
+async function turnOnNotifications(page: Page): Promise<void> {
+  const registration = waitForRegistration(page);
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
   await page.getByRole('button', { name: 'Allow', exact: true }).click();
   await registration;
@@ -96,4 +100,38 @@ test('the test notification reaches the phone', async ({
   await page.getByRole('button', { name: 'Send a test notification' }).click();
 
   await expect(getBanner(page, 'Notifications are working')).toBeVisible();
+});
+
+test("only the phone's next user gets pushes after a sign-out that never reached the server", async ({
+  page,
+  signIn,
+  server,
+  resident,
+  manager,
+  controller,
+}) => {
+  const firstUserPass = await createGuestPass(resident, {
+    guestName: 'Maria Lopez',
+  });
+  const nextUserPass = await createGuestPass(manager, { guestName: 'Tom Wu' });
+  await signIn(resident);
+  await page.goto('/settings/notifications');
+  await turnOnNotifications(page);
+  await page.route(`${server.url}/auth/sign-out`, (route) => route.abort());
+  await page.goto('/settings/profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await expect(page).toHaveURL('/sign-in');
+  await Promise.all([waitForRegistration(page), signIn(manager)]);
+
+  await controller.scanCode(firstUserPass.qrPayload);
+  await controller.scanCode(nextUserPass.qrPayload);
+
+  await expect(getBanner(page, 'Tom Wu has arrived')).toBeVisible();
+  expect(await server.inbox.listPushes()).toMatchObject([
+    { title: 'Tom Wu has arrived' },
+  ]);
 });

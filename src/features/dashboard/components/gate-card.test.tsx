@@ -2,17 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { createGate } from '../../../../dev/fake-api/records';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
 const OPEN_OPERATION = 'POST /gates/{gateId}/open';
 
 function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(getButton(name));
-  await advanceTime(1);
 }
 
 async function selectGate(gateName: string): Promise<void> {

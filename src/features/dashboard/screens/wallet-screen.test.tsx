@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { FAKE_WALLET_URL } from '../../../../dev/fake-api/dashboard';
 import { createMembership } from '../../../../dev/fake-api/records';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 import {
   getCurrentPayload,
@@ -13,11 +14,6 @@ import { getResidentPassStorageKey } from '../../../session';
 
 const WALLET_URL = '/settings/wallet';
 const REGENERATE_OPERATION = 'POST /me/resident-pass/regenerate';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
-}
 
 async function regeneratePass(): Promise<void> {
   await pressButton('Regenerate');

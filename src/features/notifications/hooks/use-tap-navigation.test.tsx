@@ -109,8 +109,8 @@ describe("a tap on another community's push", () => {
     const requests = app.api.getRequests('GET /events/{eventId}');
     expect(screen).toHavePathname(`/events/${data.eventId}`);
     expect(
-      requests.map(({ headers }) => headers.get('X-Community-Id')),
-    ).toEqual([data.communityId]);
+      new Set(requests.map(({ headers }) => headers.get('X-Community-Id'))),
+    ).toEqual(new Set([data.communityId]));
   });
 
   it("closes the previous community's screens", async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Switch } from 'react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { createFakeServices } from '../../../../test/fake-services';
@@ -9,7 +10,11 @@ const url = '/settings/notifications';
 const SAVE_OPERATION = 'PUT /me/notification-preferences';
 const serverError = { status: 500, errorCode: 'internal_error' } as const;
 
-const getSwitch = (name: string) => screen.getByRole('switch', { name });
+// Testing Library's role query and matchers do not recognize Android's host switch.
+const getSwitch = (name: string) =>
+  screen
+    .UNSAFE_getAllByType(Switch)
+    .find(({ props }) => props['aria-label'] === name);
 const getButton = (name: string) => screen.getByRole('button', { name });
 
 describe('preferences', () => {
@@ -19,7 +24,7 @@ describe('preferences', () => {
   ] as const)('shows a %s %i switches', async (role, switchCount) => {
     await renderWithPermission('granted', { url, api: new FakeApi({ role }) });
 
-    expect(screen.getAllByRole('switch')).toHaveLength(switchCount);
+    expect(screen.UNSAFE_getAllByType(Switch)).toHaveLength(switchCount);
   });
 
   it('shows a change before it is saved', async () => {
@@ -28,7 +33,7 @@ describe('preferences', () => {
 
     fireEvent(getSwitch('I open the gate'), 'valueChange', false);
 
-    expect(getSwitch('I open the gate')).not.toBeChecked();
+    expect(getSwitch('I open the gate').props.value).toBe(false);
   });
 
   it('saves two changes that overlap', async () => {
@@ -55,7 +60,7 @@ describe('preferences', () => {
     expect(
       await screen.findByText("That change wasn't saved"),
     ).toBeOnTheScreen();
-    expect(getSwitch('I open the gate')).toBeChecked();
+    expect(getSwitch('I open the gate').props.value).toBe(true);
   });
 
   it('offers Retry when they fail to load', async () => {
@@ -76,7 +81,7 @@ describe('preferences', () => {
     act(() => services.network.setConnected(false));
     await advanceTime(10);
 
-    expect(getSwitch('My guests arrive')).toHaveProp('disabled', true);
+    expect(getSwitch('My guests arrive').props.disabled).toBe(true);
     expect(getButton('Send a test notification')).toBeDisabled();
   });
 });

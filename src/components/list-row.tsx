@@ -27,6 +27,8 @@ interface ListRowProps {
   value?: string;
   /** A pill or control at the end of the row. It moves below the title at large text. */
   trailing?: ReactNode;
+  /** Moves `value` and `trailing` below the title at any text size. */
+  isStacked?: boolean;
   error?: string;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -45,6 +47,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  isStacked = false,
   error,
   onPress,
   hasChevron = false,
@@ -52,14 +55,18 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const hasStackedColumns = useIsLargeText() || isStacked;
 
   const content = (
     <>
       <View style={[styles.content, isDisabled && styles.disabled]}>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
-        <View style={isLargeText ? styles.stackedColumns : styles.columns}>
-          <View style={[styles.texts, !isLargeText && styles.flexibleTexts]}>
+        <View
+          style={hasStackedColumns ? styles.stackedColumns : styles.columns}
+        >
+          <View
+            style={[styles.texts, !hasStackedColumns && styles.flexibleTexts]}
+          >
             <Text
               variant={leading || subtitle ? 'bodyStrong' : 'body'}
               color={titleColor}
@@ -82,8 +89,8 @@ export function ListRow({
             <Text
               variant="caption"
               color="textSecondary"
-              align={isLargeText ? 'left' : 'right'}
-              style={!isLargeText && styles.value}
+              align={hasStackedColumns ? 'left' : 'right'}
+              style={!hasStackedColumns && styles.value}
             >
               {value}
             </Text>

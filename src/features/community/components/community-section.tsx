@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getErrorMessage, type Schemas, useIsOffline } from '../../../api';
 import {
@@ -16,9 +17,13 @@ import { ControllerStatusPill } from '../../dashboard/components/controller-stat
 import { useGates } from '../hooks/use-gates';
 import { useLastSeen } from '../hooks/use-last-seen';
 
+/** In a narrower window, the status pill leaves no room for the gate's name. */
+const MIN_WIDTH_FOR_COLUMNS = 360;
+
 function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const router = useRouter();
+  const { width } = useWindowDimensions();
   const lastSeen = useLastSeen(gate.controller);
 
   function getSubtitle(): string {
@@ -36,6 +41,7 @@ function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
       title={gate.name}
       subtitle={getSubtitle()}
       trailing={<ControllerStatusPill controller={gate.controller} />}
+      isStacked={width < MIN_WIDTH_FOR_COLUMNS}
       hasChevron
       onPress={() => router.push(`/gates/${gate.id}`)}
     />
@@ -52,7 +58,7 @@ export function CommunitySection(): ReactElement {
 
   return (
     <Section title={community.name}>
-      {gates.isLoading ? (
+      {gates.isLoading && !gates.isFetched ? (
         <ListSkeleton rowCount={3} />
       ) : (
         <ListGroup>

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, useIsOffline } from '../../../api';
 import { Button, FormScreen, UnsavedChangesGuard } from '../../../components';
-import type { ScreenHeader } from '../screen-header';
 import { useCreateGate } from '../hooks/use-gate-mutations';
 import { useSuccessEffect } from '../hooks/use-success-effect';
 import { gateFormSchema } from '../schemas';
+import type { ScreenHeader } from '../screen-header';
 import { GateFields } from './gate-fields';
 
 const DEFAULT_OPEN_SECONDS = 5;

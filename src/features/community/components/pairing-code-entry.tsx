@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -20,20 +20,20 @@ export function PairingCodeEntry({
 }: PairingCodeEntryProps): ReactElement {
   const { t } = useTranslation('community');
   const { openSystemSettings, reportError } = useServices();
-  const [camera, setCamera] = useState<'off' | 'on' | 'denied'>('off');
+  const { cameraState, setCameraState } = pairing;
 
   function startCamera(): void {
     Keyboard.dismiss();
-    setCamera('on');
+    setCameraState('on');
   }
 
   function submitScannedCode(code: string): void {
-    setCamera('off');
+    setCameraState('off');
     pairing.changeCode(code);
     pairing.submitCode(code);
   }
 
-  if (camera === 'on') {
+  if (cameraState === 'on') {
     return (
       <>
         <PairingHeading
@@ -42,13 +42,7 @@ export function PairingCodeEntry({
         />
         <PairingScanner
           onCode={submitScannedCode}
-          onPermissionDenied={() => setCamera('denied')}
-        />
-        <Button
-          label={t('pair.scan.stop')}
-          variant="secondary"
-          icon="keypad-outline"
-          onPress={() => setCamera('off')}
+          onPermissionDenied={() => setCameraState('denied')}
         />
       </>
     );
@@ -76,7 +70,7 @@ export function PairingCodeEntry({
         isDisabled={pairing.isPending}
         onPress={startCamera}
       />
-      {camera === 'denied' && (
+      {cameraState === 'denied' && (
         <Banner
           icon="videocam-off-outline"
           message={t('pair.scan.denied')}

@@ -30,24 +30,37 @@ export function PairingForm({
   const isReplacing =
     gate.controller !== null && !pairing.isPending && !pairing.isPaired;
 
+  function renderFooter(): ReactElement {
+    if (pairing.isPaired) {
+      return <Button label={t('common:done')} onPress={onDone} />;
+    }
+    if (pairing.cameraState === 'on') {
+      return (
+        <Button
+          label={t('pair.scan.stop')}
+          variant="secondary"
+          icon="keypad-outline"
+          onPress={() => pairing.setCameraState('off')}
+        />
+      );
+    }
+    return (
+      <Button
+        label={pairing.isPending ? t('pair.pending') : t('pair.submit')}
+        isBusy={pairing.isPending}
+        isDisabled={isOffline}
+        onPress={() => pairing.submitCode(pairing.code)}
+      />
+    );
+  }
+
   return (
     <FormScreen
       {...header}
       action={pairing.isPaired ? undefined : header.action}
       offlineDetail={t('offlineDetail')}
       error={pairing.requestError}
-      footer={
-        pairing.isPaired ? (
-          <Button label={t('common:done')} onPress={onDone} />
-        ) : (
-          <Button
-            label={pairing.isPending ? t('pair.pending') : t('pair.submit')}
-            isBusy={pairing.isPending}
-            isDisabled={isOffline}
-            onPress={() => pairing.submitCode(pairing.code)}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       {children}
       {pairing.isPaired ? (

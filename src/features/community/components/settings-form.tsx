@@ -50,10 +50,12 @@ export function SettingsForm<Values extends FieldValues>({
     const changes = Object.fromEntries(
       Object.entries(values).filter(([name]) => name in dirtyFields),
     ) as Partial<Values>;
+    const submittedInput = { ...form.getValues() };
     Keyboard.dismiss();
     update.mutate(changes, {
       onSuccess: () => {
-        form.reset(values);
+        // An edit made during the request stays in the form as unsaved.
+        form.reset(submittedInput, { keepValues: true });
         haptics.play('success');
         showToast({ tone: 'success', title: t('saved') });
       },

@@ -7,7 +7,10 @@ import { useServices } from '../../../services';
 import { PAIRING_CODE_LENGTH, parsePairingCode } from '../pairing-code';
 import { usePairController } from './use-gate-mutations';
 
+type CameraState = 'off' | 'on' | 'denied';
+
 export interface Pairing {
+  cameraState: CameraState;
   code: string;
   /** What is wrong with `code`. */
   codeError: string | undefined;
@@ -15,6 +18,7 @@ export interface Pairing {
   requestError: string | undefined;
   isPending: boolean;
   isPaired: boolean;
+  setCameraState: (cameraState: CameraState) => void;
   changeCode: (code: string) => void;
   submitCode: (code: string) => void;
 }
@@ -23,6 +27,7 @@ export function usePairing(gateId: string): Pairing {
   const { t } = useTranslation('community');
   const { haptics } = useServices();
   const mutation = usePairController(gateId);
+  const [cameraState, setCameraState] = useState<CameraState>('off');
   const [code, setCode] = useState('');
   const [formatError, setFormatError] = useState<string>();
   const failure = mutation.error ? getErrorMessage(mutation.error) : undefined;
@@ -59,11 +64,13 @@ export function usePairing(gateId: string): Pairing {
   }
 
   return {
+    cameraState,
     code,
     codeError: isCodeRefused ? failure : formatError,
     requestError: isCodeRefused ? undefined : failure,
     isPending: mutation.isPending,
     isPaired: mutation.isSuccess,
+    setCameraState,
     changeCode,
     submitCode,
   };

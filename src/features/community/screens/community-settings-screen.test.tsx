@@ -46,6 +46,21 @@ describe('CommunitySettingsScreen', () => {
     expect(screen.queryByText('Save changes')).toBeNull();
   });
 
+  it('sends with the next save an edit made during a request', async () => {
+    const app = await renderSettings();
+    app.api.delayOperation('PATCH /community', 2_000);
+    await app.user.paste(screen.getByLabelText('Community name'), 'Oak Hollow');
+    await pressSave(app);
+
+    await app.user.paste(screen.getByLabelText('Maximum uses'), '10');
+    await advanceTime(2_100);
+    await pressSave(app);
+
+    expect(app.api.getRequests('PATCH /community')[1]?.body).toEqual({
+      maxPassUses: 10,
+    });
+  });
+
   it('saves a time zone found by search', async () => {
     const app = await renderSettings();
 

@@ -103,6 +103,15 @@ describe('PairControllerScreen', () => {
     expect(screen.getByTestId('code-scanner')).toBeOnTheScreen();
   });
 
+  it('returns from the scanner to the code field', async () => {
+    const app = await renderPairing();
+    await openScanner(app);
+
+    await app.user.press(screen.getByText('Type the code instead'));
+
+    expect(screen.getByLabelText('Pairing code')).toBeOnTheScreen();
+  });
+
   it('offers the system settings when the camera is denied', async () => {
     const app = await renderPairing();
 

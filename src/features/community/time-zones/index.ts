@@ -4,7 +4,8 @@ import { IANAZone } from 'luxon';
 import namesAndCountries from './names-and-countries.json';
 import usStates from './us-states.json';
 
-const MAX_RESULT_COUNT = 25;
+/** At least the zone count of any one country. */
+const MAX_RESULT_COUNT = 30;
 
 const namesAndCountriesById: Record<string, string[]> = namesAndCountries;
 const usStatesById: Record<string, string> = usStates;

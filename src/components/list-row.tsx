@@ -145,6 +145,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
   },
   texts: {
+    maxWidth: '100%',
     minHeight: minHeights.touchTarget,
     justifyContent: 'center',
     paddingVertical: spacing.sm,

@@ -32,6 +32,7 @@ export function SwitchRow({
       subtitle={subtitle}
       trailing={
         <Switch
+          accessible
           aria-label={title}
           value={value}
           onValueChange={onValueChange}

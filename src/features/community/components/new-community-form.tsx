@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, useIsOffline } from '../../../api';
@@ -14,8 +14,8 @@ import { StepHeading } from '../../auth/components/step-heading';
 import type { CommunityCreation } from '../hooks/use-community-mutations';
 import { newCommunityFormSchema } from '../schemas';
 import { getDeviceTimeZone } from '../time-zones';
+import { CommunityFields } from './community-fields';
 import { SetupProgress } from './setup-progress';
-import { TimeZoneField } from './time-zone-field';
 
 export function NewCommunityForm({
   creation,
@@ -24,11 +24,13 @@ export function NewCommunityForm({
 }): ReactElement {
   const { t } = useTranslation('community');
   const isOffline = useIsOffline();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(newCommunityFormSchema),
     defaultValues: { name: '', timezone: getDeviceTimeZone(), unit: '' },
   });
-  const submitCommunity = handleSubmit((values) => creation.mutate(values));
+  const submitCommunity = form.handleSubmit((values) =>
+    creation.mutate(values),
+  );
 
   return (
     <FormScreen
@@ -48,24 +50,11 @@ export function NewCommunityForm({
       <StepHeading title={t('setup.community.title')}>
         {t('setup.community.message')}
       </StepHeading>
+      <FormProvider {...form}>
+        <CommunityFields />
+      </FormProvider>
       <FormTextField
-        control={control}
-        name="name"
-        label={t('settings.name')}
-        placeholder={t('settings.namePlaceholder')}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-      />
-      <Controller
-        control={control}
-        name="timezone"
-        render={({ field }) => (
-          <TimeZoneField value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <FormTextField
-        control={control}
+        control={form.control}
         name="unit"
         label={t('setup.community.unit')}
         placeholder={t('setup.community.unitPlaceholder')}
@@ -74,7 +63,7 @@ export function NewCommunityForm({
         enterKeyHint="done"
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={formState.isDirty && !creation.isSuccess}
+        hasUnsavedChanges={form.formState.isDirty && !creation.isSuccess}
       />
     </FormScreen>
   );

@@ -1,22 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  FormTextField,
-  ListGroup,
-  Section,
-  showToast,
-  SwitchRow,
-} from '../../../components';
+import { ListGroup, Section, showToast, SwitchRow } from '../../../components';
 import { useMembership, useRefreshAccount } from '../../../session';
+import { CommunityFields } from '../components/community-fields';
 import { DestructiveRow } from '../components/destructive-row';
 import { PassExpiryRow } from '../components/pass-expiry-row';
 import { SettingsForm } from '../components/settings-form';
 import { StepperRow } from '../components/stepper-row';
-import { TimeZoneField } from '../components/time-zone-field';
 import {
   useDeleteCommunity,
   useUpdateCommunity,
@@ -58,21 +52,9 @@ export function CommunitySettingsScreen(): ReactElement {
       update={update}
       isRecordDeleted={deletion.isSuccess}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('settings.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-      />
-      <Controller
-        control={control}
-        name="timezone"
-        render={({ field }) => (
-          <TimeZoneField value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormProvider {...form}>
+        <CommunityFields />
+      </FormProvider>
       <Section title={t('settings.passes')} footer={t('settings.passesHint')}>
         <ListGroup>
           <Controller

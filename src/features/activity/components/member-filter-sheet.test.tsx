@@ -2,6 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import {
+  createCommunity,
+  createMembership,
+} from '../../../../dev/fake-api/records';
+import {
   createInvite,
   createResident,
 } from '../../../../dev/fake-api/residents';
@@ -28,6 +32,28 @@ it('requests the events of the selected member', async () => {
   expect(api.getRequests('GET /events').at(-1).query.get('membershipId')).toBe(
     member.id,
   );
+});
+
+it('drops the member filter when the community changes', async () => {
+  const { api, user } = await openMemberSheet([
+    createResident({ name: 'Sam Patel' }),
+  ]);
+  api.state.memberships.push(
+    createMembership({
+      community: createCommunity({ name: 'Lakeview' }),
+      role: 'manager',
+    }),
+  );
+  await user.press(screen.getByRole('radio', { name: /Sam Patel/ }));
+
+  await user.press(screen.getByLabelText('Home'));
+  await user.press(screen.getByRole('button', { name: /Switch community/ }));
+  await user.press(await screen.findByRole('button', { name: /^Lakeview/ }));
+  await user.press(screen.getByLabelText('Activity'));
+
+  expect(
+    await screen.findByRole('button', { name: 'Resident: Everyone' }),
+  ).toBeVisible();
 });
 
 it('omits people who have not joined', async () => {

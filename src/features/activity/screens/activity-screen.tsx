@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, TabScreen } from '../../../components';
@@ -8,9 +8,12 @@ import { ExportButton } from '../components/export-button';
 import { FilterBar } from '../components/filter-bar';
 import { StreamStatusPill } from '../components/stream-status-pill';
 import { createDayTitleFormatter } from '../day-titles';
-import { hasActiveFilter, toEventFilters } from '../filter-selection';
+import {
+  type FilterSelection,
+  hasActiveFilter,
+  toEventFilters,
+} from '../filter-selection';
 import { useEventList } from '../hooks/use-event-list';
-import { useFilterSelection } from '../hooks/use-filter-selection';
 
 const DAY_CHECK_INTERVAL_MS = 60_000;
 
@@ -18,7 +21,7 @@ export function ActivityScreen(): ReactElement {
   const { t } = useTranslation('activity');
   const { role, community } = useMembership();
   const now = useServerNow(DAY_CHECK_INTERVAL_MS);
-  const [selection, setSelection] = useFilterSelection();
+  const [selection, setSelection] = useState<FilterSelection>({});
   const filters = toEventFilters(selection, community.timezone, now);
   const query = useEventList(filters);
   const events = query.data ?? [];

@@ -58,3 +58,10 @@ export const authorizationCodes = pgTable('authorization_codes', {
   codeChallenge: text().notNull(),
   expiresAt: timestamp(instantConfig).notNull(),
 });
+
+/** Users who had a membership in a community that has since been deleted. */
+export const formerMembers = pgTable('former_members', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+});

@@ -86,6 +86,8 @@ export const openCommands = pgTable(
     state: openCommandState().notNull().default('pending'),
     createdAt: timestamp(instantConfig).notNull(),
     ackAt: timestamp(instantConfig),
+    /** Identifies the accepted acknowledgement, so that its retry is accepted too. */
+    acknowledgementId: uuid(),
   },
   (table) => [
     index('open_commands_user_index').on(table.userId, table.createdAt),

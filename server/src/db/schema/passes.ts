@@ -78,6 +78,10 @@ export const guestPasses = pgTable(
       table.createdAt,
       table.id,
     ),
+    index('guest_passes_guest_name_index').using(
+      'gin',
+      table.guestName.op('gin_trgm_ops'),
+    ),
     index('guest_passes_creator_index').on(table.createdBy),
     index('guest_passes_expiry_index')
       .on(table.expiresAt)

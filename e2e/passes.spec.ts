@@ -228,10 +228,9 @@ test.describe('on a phone in Tokyo', () => {
     const { items } = await getData(resident.api.GET('/passes'));
     expect(items).toMatchObject([{ startsAt: startsAt.toUTC().toISO() }]);
     await expect(
-      page.getByText(
-        `${startsAt.setLocale('en-US').toFormat('MMM d')}, 4:30 PM`,
-        { exact: true },
-      ),
+      page
+        .getByText(`4:30 PM ${startsAt.setLocale('en-US').offsetNameShort}`)
+        .first(),
     ).toBeVisible();
   });
 });

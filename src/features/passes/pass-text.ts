@@ -103,19 +103,14 @@ export function formatHost({ hostName, hostUnit }: GuestPass): string {
   return [hostName, unit].filter(Boolean).join(' · ');
 }
 
-/** "Jan 12, 8 AM", or with `hasZone` "Jan 12, 8:30 AM PST". Never relative: a guest may read it days later. */
-export function formatTicketTime(
-  instant: string,
-  timeZone: string,
-  { hasZone }: { hasZone: boolean },
-): string {
-  const time = hasZone
-    ? formatTimeWithZone(instant, timeZone)
-    : formatTime(instant, timeZone);
-  return i18n.t('time.dayAndTime', {
-    day: formatDate(instant, timeZone),
-    time: time.replace(':00 ', ' '),
-  });
+/** "Tue, Jan 12". Never relative: a guest may read it days later. */
+export function formatTicketDate(instant: string, timeZone: string): string {
+  return `${formatWeekday(instant, timeZone)}, ${formatDate(instant, timeZone)}`;
+}
+
+/** "8 AM PST" or "8:30 AM PST" */
+export function formatTicketTime(instant: string, timeZone: string): string {
+  return formatTimeWithZone(instant, timeZone).replace(':00 ', ' ');
 }
 
 /** The text that accompanies the ticket image. It omits the note, which is private. */
@@ -124,7 +119,10 @@ export function formatShareMessage(
   community: { name: string; timezone: string },
 ): string {
   const formatLimit = (instant: string): string =>
-    `${formatWeekday(instant, community.timezone)}, ${formatTicketTime(instant, community.timezone, { hasZone: true })}`;
+    i18n.t('time.dayAndTime', {
+      day: formatTicketDate(instant, community.timezone),
+      time: formatTicketTime(instant, community.timezone),
+    });
 
   return [
     i18n.t('passes:share.introduction', {

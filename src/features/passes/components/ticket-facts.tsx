@@ -6,22 +6,23 @@ import { Text } from '../../../components';
 import { useMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import type { GuestPass } from '../pass-state';
-import { formatTicketTime } from '../pass-text';
+import { formatTicketDate, formatTicketTime } from '../pass-text';
 import { formatSchedule } from '../schedule';
 
-function TicketFact({
-  label,
-  value,
-}: {
+interface TicketFactProps {
   label: string;
   value: string;
-}): ReactElement {
+  detail?: string;
+}
+
+function TicketFact({ label, value, detail }: TicketFactProps): ReactElement {
   return (
     <View accessible style={styles.fact}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
       <Text variant="captionStrong">{value}</Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
     </View>
   );
 }
@@ -42,11 +43,13 @@ export function TicketFacts({ pass, hasCode }: TicketFactsProps): ReactElement {
       <View style={styles.row}>
         <TicketFact
           label={t('ticket.starts')}
-          value={formatTicketTime(pass.startsAt, timezone, { hasZone: false })}
+          value={formatTicketDate(pass.startsAt, timezone)}
+          detail={formatTicketTime(pass.startsAt, timezone)}
         />
         <TicketFact
           label={t('ticket.expires')}
-          value={formatTicketTime(pass.expiresAt, timezone, { hasZone: true })}
+          value={formatTicketDate(pass.expiresAt, timezone)}
+          detail={formatTicketTime(pass.expiresAt, timezone)}
         />
         {hasCode ? (
           <TicketFact
@@ -87,7 +90,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
   fact: { gap: 2 },
 });

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { type IconName, IconTile, Text } from '../../../components';
 import { useCurrentUser, useMembership } from '../../../session';
 import { spacing, type Tone } from '../../../theme';
+import { formatDate, formatTime } from '../../../time';
 import type { GuestPass, PassState } from '../pass-state';
-import { formatTicketTime } from '../pass-text';
 
 type NoticeState = Exclude<PassState, 'active' | 'upcoming'>;
 
@@ -24,7 +24,7 @@ interface TicketNoticeProps {
 
 /** Replaces the code of a pass that a scan would deny. */
 export function TicketNotice({ pass, state }: TicketNoticeProps): ReactElement {
-  const { t } = useTranslation('passes');
+  const { t, i18n } = useTranslation('passes');
   const { community } = useMembership();
   const { id: userId } = useCurrentUser();
 
@@ -32,8 +32,9 @@ export function TicketNotice({ pass, state }: TicketNoticeProps): ReactElement {
     if (state !== 'revoked' || !pass.revokedAt) {
       return t(`notice.${state}.message`);
     }
-    const time = formatTicketTime(pass.revokedAt, community.timezone, {
-      hasZone: false,
+    const time = i18n.t('time.dayAndTime', {
+      day: formatDate(pass.revokedAt, community.timezone),
+      time: formatTime(pass.revokedAt, community.timezone),
     });
     if (pass.revokedBy === userId) {
       return t('notice.revoked.byYou', { time });

@@ -10,11 +10,14 @@ export async function updateUser(
   user: User,
   changes: z.output<typeof updateUserSchema>,
 ): Promise<User> {
-  const { name, phone } = { ...user, ...changes };
+  if (Object.keys(changes).length === 0) {
+    return user;
+  }
+  const { name, phone } = changes;
   return getOnlyRow(
     await db
       .update(users)
-      .set({ name, phone: phone || null })
+      .set({ name, phone: phone === '' ? null : phone })
       .where(eq(users.id, user.id))
       .returning(),
   );

@@ -1,7 +1,6 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import {
-  communities,
   gateEvents,
   guestPasses,
   memberships,
@@ -11,6 +10,10 @@ import {
   type User,
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
+import {
+  countOtherMembers,
+  deleteCommunityRecords,
+} from '../communities/delete-community.js';
 import {
   assertNotLastManager,
   lockCommunity,
@@ -81,23 +84,8 @@ async function leaveCommunity(
   transaction: Queryable,
   membership: Membership,
 ): Promise<void> {
-  // Pending invites are locked too, so that none is accepted after the check.
-  const otherMemberships = await transaction
-    .select({ status: memberships.status })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.communityId, membership.communityId),
-        ne(memberships.id, membership.id),
-        ne(memberships.status, 'removed'),
-      ),
-    )
-    .for('no key update');
-
-  if (otherMemberships.every(({ status }) => status === 'invited')) {
-    await transaction
-      .delete(communities)
-      .where(eq(communities.id, membership.communityId));
+  if ((await countOtherMembers(transaction, membership)) === 0) {
+    await deleteCommunityRecords(transaction, membership.communityId);
   } else {
     await assertNotLastManager(transaction, membership);
   }

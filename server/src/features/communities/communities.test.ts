@@ -93,4 +93,27 @@ describe('DELETE /community', () => {
 
     expect((await manager.get('/me')).body.memberships).toEqual([]);
   });
+
+  it(
+    'fails no request while guests of the manager are scanning',
+    { repeats: 4 },
+    async () => {
+      const { manager, resident, controller } =
+        await createTestCommunity(server);
+      await resident.setStatus('removed');
+      const { qrPayload } = await manager.createGuestPass({ maxUses: null });
+      const sendScans = () =>
+        Array.from({ length: 20 }, () =>
+          controller.post('/controller/validate', { qrPayload }),
+        );
+
+      const responses = await Promise.all([
+        ...sendScans(),
+        manager.delete('/community'),
+        ...sendScans(),
+      ]);
+
+      expect(responses.map(({ status }) => status)).not.toContain(500);
+    },
+  );
 });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestCommunity, createTestUser } from '../../../test/fixtures.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { DAY_MS } from '../../clock.js';
+import { updateUser } from './update-user.js';
 
 const server = useTestServer();
 
@@ -50,6 +51,23 @@ describe('GET /me', () => {
     ]);
   });
 
+  it.each([
+    { deletion: 'community', path: '/community' },
+    { deletion: "manager's account", path: '/me' },
+  ])(
+    'leaves the invite pending for a former member after the deletion of the $deletion',
+    async ({ path }) => {
+      const { resident, manager } = await createTestCommunity(server);
+      await resident.setStatus('removed');
+      await manager.delete(path).expect(204);
+      await inviteUser((await createTestCommunity(server)).manager, resident);
+
+      const response = await resident.get('/me');
+
+      expect(response.body.memberships).toMatchObject([{ status: 'invited' }]);
+    },
+  );
+
   it('lists a new invite in place of a removed membership in the same community', async () => {
     const { resident, manager } = await createTestCommunity(server);
     await resident.setStatus('removed');
@@ -71,6 +89,17 @@ describe('PATCH /me', () => {
       name: 'Dana Kim',
       phone: '555 010 0101',
     });
+  });
+
+  it('keeps a name that another request saved after this one was authenticated', async () => {
+    const user = await createTestUser(server, { name: 'Dana Kim' });
+    await user.patch('/me', { name: 'Dana Reyes' }).expect(200);
+
+    const updatedUser = await updateUser(server.context, user.user, {
+      phone: '555 010 0101',
+    });
+
+    expect(updatedUser.name).toBe('Dana Reyes');
   });
 
   it('clears the phone when it is empty', async () => {

@@ -1,6 +1,10 @@
 import { and, eq, gt, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { memberships, type User } from '../../db/schema/index.js';
+import {
+  formerMembers,
+  memberships,
+  type User,
+} from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { getInviteCutoff } from '../memberships/invite-expiry.js';
 
@@ -27,6 +31,12 @@ export async function joinFirstInvites(
             .select()
             .from(ownMemberships)
             .where(eq(ownMemberships.userId, user.id)),
+        ),
+        notExists(
+          db
+            .select()
+            .from(formerMembers)
+            .where(eq(formerMembers.userId, user.id)),
         ),
       ),
     );

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect } from 'vitest';
-import { getOnlyRow } from '../src/db/rows.js';
-import {
-  gateEvents,
-  type Gate,
-  type GateEvent,
-} from '../src/db/schema/index.js';
+import type { Gate, GateEvent } from '../src/db/schema/index.js';
 import type { PushSenders } from '../src/features/push/push-sender.js';
+import { insertEvent } from './events.js';
 import { FakePushSender } from './fake-push-sender.js';
 import type { TestMember, TestUser } from './fixtures.js';
 import { useTestServer } from './test-server.js';
@@ -76,27 +72,17 @@ export function usePushServer() {
     },
 
     /** Inserts an event directly; by default `actor` opens `gate` from the app. */
-    async insertEvent(
+    insertEvent: (
       gate: Gate,
       actor: TestMember | null,
       { type = 'app_open', ...fields }: Partial<GateEvent> = {},
-    ) {
-      const rows = await server.db
-        .insert(gateEvents)
-        .values({
-          communityId: gate.communityId,
-          gateId: gate.id,
-          type,
-          result: RESULT_BY_EVENT_TYPE[type] ?? 'opened',
-          actorUserId: actor?.user.id,
-          membershipId: actor?.membership.id,
-          unit: actor?.membership.unit,
-          at: server.clock.getNow(),
-          ...fields,
-        })
-        .returning();
-      return getOnlyRow(rows);
-    },
+    ) =>
+      insertEvent(server, gate, {
+        actor: actor ?? undefined,
+        type,
+        result: RESULT_BY_EVENT_TYPE[type] ?? 'opened',
+        ...fields,
+      }),
   };
 }
 

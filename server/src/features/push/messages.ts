@@ -40,7 +40,6 @@ const GUEST_DENIAL_TEXTS: Record<string, string> = {
 };
 
 const RESIDENT_DENIAL_TEXTS: Record<string, string> = {
-  revoked: 'Their access was removed.',
   suspended: 'Their access is suspended.',
   expired: 'Their code was out of date.',
 };

@@ -2,9 +2,17 @@ import { createTestEmail, type TestMember } from './fixtures.js';
 import type { TestServer } from './test-server.js';
 
 /** Defaults to a resident of unit 31 with a new address. */
-export async function createTestInvite(manager: TestMember, fields: object = {}) {
+export async function createTestInvite(
+  manager: TestMember,
+  fields: object = {},
+) {
   const response = await manager
-    .post('/invites', { email: createTestEmail(), unit: '31', role: 'resident', ...fields })
+    .post('/invites', {
+      email: createTestEmail(),
+      unit: '31',
+      role: 'resident',
+      ...fields,
+    })
     .expect(201);
   return response.body;
 }

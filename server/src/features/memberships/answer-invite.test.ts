@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createTestCommunity } from '../../../test/fixtures.js';
-import { createTestInvite, listMailsTo, listResidents } from '../../../test/invites.js';
+import {
+  createTestInvite,
+  listMailsTo,
+  listResidents,
+} from '../../../test/invites.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { DAY_MS } from '../../clock.js';
 
@@ -22,7 +26,10 @@ describe('POST /invites/{membershipId}/accept', () => {
 
     await invitee.post(`/invites/${invite.id}/accept`).expect(204);
 
-    expect((await manager.get(`/residents/${invite.id}`)).body).toMatchObject({ status: 'active', userId: invitee.user.id });
+    expect((await manager.get(`/residents/${invite.id}`)).body).toMatchObject({
+      status: 'active',
+      userId: invitee.user.id,
+    });
   });
 
   it('returns invite_expired after 14 days', async () => {
@@ -31,7 +38,10 @@ describe('POST /invites/{membershipId}/accept', () => {
 
     const response = await invitee.post(`/invites/${invite.id}/accept`);
 
-    expect(response.body).toMatchObject({ status: 409, errorCode: 'invite_expired' });
+    expect(response.body).toMatchObject({
+      status: 409,
+      errorCode: 'invite_expired',
+    });
   });
 
   it('accepts an expired invite after a resend', async () => {
@@ -52,14 +62,19 @@ describe('POST /invites/{membershipId}/accept', () => {
     expect(response.status).toBe(404);
   });
 
-  it.each(['suspended', 'removed'] as const)('does not activate a %s membership', async (status) => {
-    const { resident } = await createTestCommunity(server);
-    await resident.setStatus(status);
+  it.each(['suspended', 'removed'] as const)(
+    'does not activate a %s membership',
+    async (status) => {
+      const { resident } = await createTestCommunity(server);
+      await resident.setStatus(status);
 
-    const response = await resident.post(`/invites/${resident.membership.id}/accept`);
+      const response = await resident.post(
+        `/invites/${resident.membership.id}/accept`,
+      );
 
-    expect(response.body.errorCode).toBe('invalid_membership_status');
-  });
+      expect(response.body.errorCode).toBe('invalid_membership_status');
+    },
+  );
 });
 
 describe('POST /invites/{membershipId}/decline', () => {
@@ -74,7 +89,9 @@ describe('POST /invites/{membershipId}/decline', () => {
   it('does not delete an active membership', async () => {
     const { manager } = await createTestCommunity(server);
 
-    const response = await manager.post(`/invites/${manager.membership.id}/decline`);
+    const response = await manager.post(
+      `/invites/${manager.membership.id}/decline`,
+    );
 
     expect(response.body.errorCode).toBe('invalid_membership_status');
   });
@@ -92,7 +109,9 @@ describe('POST /invites/{membershipId}/resend', () => {
   it('rejects an active membership', async () => {
     const { manager, resident } = await createTestCommunity(server);
 
-    const response = await manager.post(`/invites/${resident.membership.id}/resend`);
+    const response = await manager.post(
+      `/invites/${resident.membership.id}/resend`,
+    );
 
     expect(response.body.errorCode).toBe('invalid_membership_status');
   });
@@ -109,8 +128,14 @@ describe('POST /invites/resend-expired', () => {
 
     expect(await listResidents(manager, { status: 'invited' })).toEqual(
       expect.arrayContaining([
-        expect.objectContaining({ id: expiredInvite.id, inviteExpiresAt: '2027-03-30T10:00:00.000Z' }),
-        expect.objectContaining({ id: recentInvite.id, inviteExpiresAt: '2027-03-24T10:00:00.000Z' }),
+        expect.objectContaining({
+          id: expiredInvite.id,
+          inviteExpiresAt: '2027-03-30T10:00:00.000Z',
+        }),
+        expect.objectContaining({
+          id: recentInvite.id,
+          inviteExpiresAt: '2027-03-24T10:00:00.000Z',
+        }),
       ]),
     );
   });

@@ -5,14 +5,25 @@ import { ApiError } from '../../http/api-error.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
 import { getResident, type Resident } from './get-resident.js';
 import { sendInvites } from './invite-mail.js';
-import type { createInviteSchema, inviteBatchResultSchema, inviteBatchSchema } from './schemas.js';
+import type {
+  createInviteSchema,
+  inviteBatchResultSchema,
+  inviteBatchSchema,
+} from './schemas.js';
 
 type InviteInput = z.output<typeof createInviteSchema>;
 
-export async function createInvite(context: Context, manager: ActiveMembership, input: InviteInput): Promise<Resident> {
+export async function createInvite(
+  context: Context,
+  manager: ActiveMembership,
+  input: InviteInput,
+): Promise<Resident> {
   const [invite] = await insertInvites(context, manager, [input]);
   if (!invite) {
-    throw new ApiError('duplicate_membership', `${input.email} is already invited to or a member of the community`);
+    throw new ApiError(
+      'duplicate_membership',
+      `${input.email} is already invited to or a member of the community`,
+    );
   }
   return getResident(context, manager, invite.id);
 }
@@ -22,13 +33,23 @@ export async function createInviteBatch(
   manager: ActiveMembership,
   { invites }: z.output<typeof inviteBatchSchema>,
 ): Promise<z.output<typeof inviteBatchResultSchema>> {
-  const inputs = invites.map((invite): InviteInput => ({ ...invite, role: 'resident' }));
+  const inputs = invites.map((invite): InviteInput => ({
+    ...invite,
+    role: 'resident',
+  }));
   const created = await insertInvites(context, manager, inputs);
-  return { createdCount: created.length, skippedCount: invites.length - created.length };
+  return {
+    createdCount: created.length,
+    skippedCount: invites.length - created.length,
+  };
 }
 
 /** Skips an address that already has a membership other than a removed one. */
-function insertInvites(context: Context, manager: ActiveMembership, inputs: InviteInput[]): Promise<Membership[]> {
+function insertInvites(
+  context: Context,
+  manager: ActiveMembership,
+  inputs: InviteInput[],
+): Promise<Membership[]> {
   const invitedAt = context.clock.getNow();
   const rows = inputs
     // Concurrent batches that insert in the same order cannot deadlock.
@@ -42,6 +63,10 @@ function insertInvites(context: Context, manager: ActiveMembership, inputs: Invi
       invitedAt,
     }));
   return sendInvites(context, manager, rows.length, (transaction) =>
-    transaction.insert(memberships).values(rows).onConflictDoNothing().returning(),
+    transaction
+      .insert(memberships)
+      .values(rows)
+      .onConflictDoNothing()
+      .returning(),
   );
 }

@@ -1,17 +1,25 @@
-import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
-import { guestPasses, memberships, users, type Membership } from '../../db/schema/index.js';
+import {
+  guestPasses,
+  memberships,
+  users,
+  type Membership,
+} from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ResponseOf } from '../../http/add-route.js';
 import { requireRecord } from '../../http/api-error.js';
-import { getInviteExpiry } from './invite-expiry.js';
+import { hasPassStatus } from '../passes/pass-rules.js';
+import { getInviteExpiry, isInviteExpired } from './invite-expiry.js';
 import type { residentDetailSchema, residentSchema } from './schemas.js';
 
 const MAX_OTHER_UNIT_RESIDENTS = 20;
 
 export type Resident = ResponseOf<typeof residentSchema>;
 
-export const residentName = sql<string | null>`coalesce(${users.name}, ${memberships.invitedName})`;
+export const residentName = sql<
+  string | null
+>`coalesce(${users.name}, ${memberships.invitedName})`;
 export const residentSortName = sql<string>`lower(coalesce(${residentName}, ${memberships.email}))`;
 
 interface ResidentRow {
@@ -22,9 +30,18 @@ interface ResidentRow {
 }
 
 /** Returns the matching memberships in the order of their names. */
-export function selectResidentRows(db: Queryable, condition: SQL | undefined, limit: number): Promise<ResidentRow[]> {
+export function selectResidentRows(
+  db: Queryable,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<ResidentRow[]> {
   return db
-    .select({ membership: memberships, name: residentName, phone: users.phone, sortName: residentSortName })
+    .select({
+      membership: memberships,
+      name: residentName,
+      phone: users.phone,
+      sortName: residentSortName,
+    })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
     .where(condition)
@@ -32,8 +49,14 @@ export function selectResidentRows(db: Queryable, condition: SQL | undefined, li
     .limit(limit);
 }
 
-export function toResident({ membership, name, phone }: ResidentRow, now: Date): Resident {
-  const inviteExpiresAt = membership.status === 'invited' ? getInviteExpiry(membership.invitedAt) : null;
+export function toResident(
+  { membership, name, phone }: ResidentRow,
+  now: Date,
+): Resident {
+  const inviteExpiresAt =
+    membership.status === 'invited'
+      ? getInviteExpiry(membership.invitedAt)
+      : null;
   return {
     id: membership.id,
     communityId: membership.communityId,
@@ -46,15 +69,25 @@ export function toResident({ membership, name, phone }: ResidentRow, now: Date):
     status: membership.status,
     invitedAt: membership.invitedAt,
     inviteExpiresAt,
-    isInviteExpired: inviteExpiresAt !== null && inviteExpiresAt <= now,
+    isInviteExpired: isInviteExpired(membership, now),
     joinedAt: membership.joinedAt,
   };
 }
 
-export async function getResident({ db, clock }: Context, manager: Membership, membershipId: string): Promise<Resident> {
-  const condition = and(eq(memberships.communityId, manager.communityId), eq(memberships.id, membershipId));
+export async function getResident(
+  { db, clock }: Context,
+  manager: Membership,
+  membershipId: string,
+): Promise<Resident> {
+  const condition = and(
+    eq(memberships.communityId, manager.communityId),
+    eq(memberships.id, membershipId),
+  );
   const [row] = await selectResidentRows(db, condition, 1);
-  return toResident(requireRecord(row, `membership ${membershipId}`), clock.getNow());
+  return toResident(
+    requireRecord(row, `membership ${membershipId}`),
+    clock.getNow(),
+  );
 }
 
 export async function getResidentDetail(
@@ -72,14 +105,27 @@ export async function getResidentDetail(
     ne(memberships.unit, ''),
     sql`lower(${memberships.unit}) = lower(${resident.unit})`,
   );
-  const otherRows = await selectResidentRows(db, sharesUnit, MAX_OTHER_UNIT_RESIDENTS);
+  const otherRows = await selectResidentRows(
+    db,
+    sharesUnit,
+    MAX_OTHER_UNIT_RESIDENTS,
+  );
   return {
     ...resident,
-    activePassCount: await db.$count(guestPasses, isActivePassOf(membershipId, now)),
+    activePassCount: await db.$count(
+      guestPasses,
+      isActivePassOf(membershipId, now),
+    ),
     otherUnitResidents: otherRows.map((row) => toResident(row, now)),
   };
 }
 
-export function isActivePassOf(membershipId: string, now: Date): SQL | undefined {
-  return and(eq(guestPasses.membershipId, membershipId), eq(guestPasses.status, 'active'), gt(guestPasses.expiresAt, now));
+export function isActivePassOf(
+  membershipId: string,
+  now: Date,
+): SQL | undefined {
+  return and(
+    eq(guestPasses.membershipId, membershipId),
+    hasPassStatus('active', now),
+  );
 }

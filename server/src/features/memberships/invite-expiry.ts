@@ -1,6 +1,6 @@
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
-import { memberships } from '../../db/schema/index.js';
+import { memberships, type Membership } from '../../db/schema/index.js';
 
 const INVITE_LIFETIME_MS = 14 * DAY_MS;
 
@@ -13,6 +13,17 @@ export function getInviteExpiry(invitedAt: Date): Date {
   return addMilliseconds(invitedAt, INVITE_LIFETIME_MS);
 }
 
-export function isExpiredInvite(now: Date): SQL | undefined {
-  return and(eq(memberships.status, 'invited'), lte(memberships.invitedAt, getInviteCutoff(now)));
+export function isInviteExpired(
+  { status, invitedAt }: Membership,
+  now: Date,
+): boolean {
+  return status === 'invited' && invitedAt <= getInviteCutoff(now);
+}
+
+/** The SQL condition that matches the memberships for which isInviteExpired is true. */
+export function matchesExpiredInvite(now: Date): SQL | undefined {
+  return and(
+    eq(memberships.status, 'invited'),
+    lte(memberships.invitedAt, getInviteCutoff(now)),
+  );
 }

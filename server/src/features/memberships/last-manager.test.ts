@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createTestCommunity, createTestMember, type TestMember } from '../../../test/fixtures.js';
+import {
+  createTestCommunity,
+  createTestMember,
+  type TestMember,
+} from '../../../test/fixtures.js';
 import { createTestInvite } from '../../../test/invites.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { and, eq } from 'drizzle-orm';
@@ -8,7 +12,9 @@ import { memberships } from '../../db/schema/index.js';
 const server = useTestServer();
 
 function demoteMember(caller: TestMember, target: TestMember) {
-  return caller.patch(`/residents/${target.membership.id}`, { role: 'resident' });
+  return caller.patch(`/residents/${target.membership.id}`, {
+    role: 'resident',
+  });
 }
 
 function suspendMember(caller: TestMember, target: TestMember) {
@@ -22,7 +28,11 @@ function removeMember(caller: TestMember, target: TestMember) {
 function countActiveManagers(communityId: string) {
   return server.db.$count(
     memberships,
-    and(eq(memberships.communityId, communityId), eq(memberships.role, 'manager'), eq(memberships.status, 'active')),
+    and(
+      eq(memberships.communityId, communityId),
+      eq(memberships.role, 'manager'),
+      eq(memberships.status, 'active'),
+    ),
   );
 }
 
@@ -36,13 +46,19 @@ describe.each([
 
     const response = await sendRequest(manager, manager);
 
-    expect(response.body).toMatchObject({ status: 409, errorCode: 'last_manager' });
+    expect(response.body).toMatchObject({
+      status: 409,
+      errorCode: 'last_manager',
+    });
   });
 
   it('returns last_manager when the other managers are invited or suspended', async () => {
     const { community, manager } = await createTestCommunity(server);
     await createTestInvite(manager, { role: 'manager' });
-    await createTestMember(server, community.id, { role: 'manager', status: 'suspended' });
+    await createTestMember(server, community.id, {
+      role: 'manager',
+      status: 'suspended',
+    });
 
     const response = await sendRequest(manager, manager);
 
@@ -58,12 +74,21 @@ describe.each([
     expect(response.ok).toBe(true);
   });
 
-  it('leaves one manager when two act on each other concurrently', { repeats: 9 }, async () => {
-    const { community, manager } = await createTestCommunity(server);
-    const otherManager = await createTestMember(server, community.id, { role: 'manager' });
+  it(
+    'leaves one manager when two act on each other concurrently',
+    { repeats: 9 },
+    async () => {
+      const { community, manager } = await createTestCommunity(server);
+      const otherManager = await createTestMember(server, community.id, {
+        role: 'manager',
+      });
 
-    await Promise.all([sendRequest(manager, otherManager), sendRequest(otherManager, manager)]);
+      await Promise.all([
+        sendRequest(manager, otherManager),
+        sendRequest(otherManager, manager),
+      ]);
 
-    expect(await countActiveManagers(community.id)).toBe(1);
-  });
+      expect(await countActiveManagers(community.id)).toBe(1);
+    },
+  );
 });

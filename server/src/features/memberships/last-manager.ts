@@ -1,13 +1,20 @@
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
-import { communities, memberships, type Membership } from '../../db/schema/index.js';
+import {
+  communities,
+  memberships,
+  type Membership,
+} from '../../db/schema/index.js';
 import { ApiError } from '../../http/api-error.js';
 
 /**
  * Serializes changes to a community's members until `transaction` ends. The lock
  * mode does not block inserts that reference the community, such as gate events.
  */
-export async function lockCommunity(transaction: Queryable, communityId: string): Promise<void> {
+export async function lockCommunity(
+  transaction: Queryable,
+  communityId: string,
+): Promise<void> {
   await transaction
     .select({ id: communities.id })
     .from(communities)

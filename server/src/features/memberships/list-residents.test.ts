@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestCommunity, createTestMember } from '../../../test/fixtures.js';
+import {
+  createTestCommunity,
+  createTestMember,
+} from '../../../test/fixtures.js';
 import { createTestInvite, listResidents } from '../../../test/invites.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { DAY_MS } from '../../clock.js';
@@ -15,7 +18,11 @@ describe('GET /residents', () => {
     const { manager } = await createTestCommunity(server);
     await createTestInvite(manager, { name: 'eva Diaz' });
 
-    expect(getNames(await listResidents(manager))).toEqual(['Dana Kim', 'eva Diaz', 'Priya Nair']);
+    expect(getNames(await listResidents(manager))).toEqual([
+      'Dana Kim',
+      'eva Diaz',
+      'Priya Nair',
+    ]);
   });
 
   it('omits removed members', async () => {
@@ -25,12 +32,21 @@ describe('GET /residents', () => {
     expect(getNames(await listResidents(manager))).toEqual(['Priya Nair']);
   });
 
-  it.each(['PEÑA', 'renee@', 'X-9', 'Unit x-9'])('finds a resident by "%s"', async (search) => {
-    const { manager } = await createTestCommunity(server);
-    await createTestInvite(manager, { name: 'Renée Peña', email: 'renee@example.org', unit: 'X-9' });
+  it.each(['PEÑA', 'renee@', 'X-9', 'Unit x-9'])(
+    'finds a resident by "%s"',
+    async (search) => {
+      const { manager } = await createTestCommunity(server);
+      await createTestInvite(manager, {
+        name: 'Renée Peña',
+        email: 'renee@example.org',
+        unit: 'X-9',
+      });
 
-    expect(getNames(await listResidents(manager, { search }))).toEqual(['Renée Peña']);
-  });
+      expect(getNames(await listResidents(manager, { search }))).toEqual([
+        'Renée Peña',
+      ]);
+    },
+  );
 
   it('treats % in the search as a literal', async () => {
     const { manager } = await createTestCommunity(server);
@@ -43,9 +59,13 @@ describe('GET /residents', () => {
     await createTestMember(server, community.id, { name: 'Dana Kim' });
     const firstPage = (await manager.get('/residents', { limit: 1 })).body;
 
-    const remainingItems = await listResidents(manager, { cursor: firstPage.nextCursor });
+    const remainingItems = await listResidents(manager, {
+      cursor: firstPage.nextCursor,
+    });
 
-    expect([...firstPage.items, ...remainingItems]).toEqual(await listResidents(manager));
+    expect([...firstPage.items, ...remainingItems]).toEqual(
+      await listResidents(manager),
+    );
   });
 });
 
@@ -59,13 +79,20 @@ describe('GET /residents/counts', () => {
 
     const response = await manager.get('/residents/counts');
 
-    expect(response.body).toEqual({ activeCount: 1, invitedCount: 2, suspendedCount: 1, expiredInviteCount: 1 });
+    expect(response.body).toEqual({
+      activeCount: 1,
+      invitedCount: 2,
+      suspendedCount: 1,
+      expiredInviteCount: 1,
+    });
   });
 
   it('counts only the matches of a search', async () => {
     const { manager } = await createTestCommunity(server);
 
-    const response = await manager.get('/residents/counts', { search: 'Dana K' });
+    const response = await manager.get('/residents/counts', {
+      search: 'Dana K',
+    });
 
     expect(response.body.activeCount).toBe(1);
   });
@@ -84,8 +111,14 @@ describe('GET /residents/{membershipId}', () => {
 
   it('lists the other current residents of the unit', async () => {
     const { community, manager, resident } = await createTestCommunity(server);
-    await createTestMember(server, community.id, { name: 'Joon Kim', unit: '14' });
-    await createTestMember(server, community.id, { unit: '14', status: 'removed' });
+    await createTestMember(server, community.id, {
+      name: 'Joon Kim',
+      unit: '14',
+    });
+    await createTestMember(server, community.id, {
+      unit: '14',
+      status: 'removed',
+    });
 
     const response = await manager.get(`/residents/${resident.membership.id}`);
 

@@ -5,11 +5,23 @@ import { memberships, users, type Membership } from '../../db/schema/index.js';
 import { containsText } from '../../db/search.js';
 import type { Context } from '../../dependencies.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import { residentName, residentSortName, selectResidentRows, toResident, type Resident } from './get-resident.js';
-import { isExpiredInvite } from './invite-expiry.js';
-import type { residentCountsSchema, residentListQuerySchema } from './schemas.js';
+import {
+  residentName,
+  residentSortName,
+  selectResidentRows,
+  toResident,
+  type Resident,
+} from './get-resident.js';
+import { matchesExpiredInvite } from './invite-expiry.js';
+import type {
+  residentCountsSchema,
+  residentListQuerySchema,
+} from './schemas.js';
 
-const sortKeySchema = z.tuple([z.string().refine((text) => !text.includes('\0')), z.guid()]);
+const sortKeySchema = z.tuple([
+  z.string().refine((text) => !text.includes('\0')),
+  z.guid(),
+]);
 
 /** Without `status`, lists everyone except removed members. */
 export async function listResidents(
@@ -24,7 +36,10 @@ export async function listResidents(
     isAfterCursor(cursor),
   );
   const rows = await selectResidentRows(db, condition, limit + 1);
-  const page = createPage(rows, limit, (row) => [row.sortName, row.membership.id]);
+  const page = createPage(rows, limit, (row) => [
+    row.sortName,
+    row.membership.id,
+  ]);
   const now = clock.getNow();
   return { ...page, items: page.items.map((row) => toResident(row, now)) };
 }
@@ -39,11 +54,16 @@ export async function countResidents(
       activeCount: countWhere(eq(memberships.status, 'active')),
       invitedCount: countWhere(eq(memberships.status, 'invited')),
       suspendedCount: countWhere(eq(memberships.status, 'suspended')),
-      expiredInviteCount: countWhere(isExpiredInvite(clock.getNow())),
+      expiredInviteCount: countWhere(matchesExpiredInvite(clock.getNow())),
     })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.communityId, manager.communityId), matchesSearch(search)));
+    .where(
+      and(
+        eq(memberships.communityId, manager.communityId),
+        matchesSearch(search),
+      ),
+    );
   return getOnlyRow(rows);
 }
 

@@ -8,17 +8,29 @@ import { lockCommunity } from './last-manager.js';
  * Returns a membership of the manager's community, locked until `transaction`
  * ends. The community is always locked first, which rules out deadlocks.
  */
-export async function lockMembership(transaction: Queryable, manager: Membership, membershipId: string): Promise<Membership> {
+export async function lockMembership(
+  transaction: Queryable,
+  manager: Membership,
+  membershipId: string,
+): Promise<Membership> {
   await lockCommunity(transaction, manager.communityId);
   const [membership] = await transaction
     .select()
     .from(memberships)
-    .where(and(eq(memberships.communityId, manager.communityId), eq(memberships.id, membershipId)))
+    .where(
+      and(
+        eq(memberships.communityId, manager.communityId),
+        eq(memberships.id, membershipId),
+      ),
+    )
     .for('no key update');
   return requireRecord(membership, `membership ${membershipId}`);
 }
 
-export function assertStatus(membership: Membership, expectedStatuses: Membership['status'][]): void {
+export function assertStatus(
+  membership: Membership,
+  expectedStatuses: Membership['status'][],
+): void {
   if (!expectedStatuses.includes(membership.status)) {
     throw new ApiError(
       'invalid_membership_status',

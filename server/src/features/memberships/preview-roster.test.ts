@@ -1,6 +1,9 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createWorkbook } from '../../../test/create-workbook.js';
-import { createTestCommunity, type TestMember } from '../../../test/fixtures.js';
+import {
+  createTestCommunity,
+  type TestMember,
+} from '../../../test/fixtures.js';
 import { listResidents } from '../../../test/invites.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { MAX_ROSTER_BYTES } from './preview-roster.js';
@@ -13,7 +16,10 @@ beforeAll(() => {
 });
 
 function previewRoster(manager: TestMember, file: string | Buffer) {
-  return manager.request('post', '/invites/preview').type('application/octet-stream').send(Buffer.from(file));
+  return manager
+    .request('post', '/invites/preview')
+    .type('application/octet-stream')
+    .send(Buffer.from(file));
 }
 
 /** Sends every row of the preview, whatever its status. */
@@ -25,12 +31,23 @@ async function importRoster(manager: TestMember, csv: string) {
 describe('POST /invites/preview', () => {
   it('returns the rows of a workbook', async () => {
     const { manager } = await createTestCommunity(server);
-    const file = createWorkbook({ Owners: [['Name', 'Email', 'Unit'], ['Amy Reed', 'amy@example.com', 4]] });
+    const file = createWorkbook({
+      Owners: [
+        ['Name', 'Email', 'Unit'],
+        ['Amy Reed', 'amy@example.com', 4],
+      ],
+    });
 
     const response = await previewRoster(manager, file);
 
     expect(response.body.rows).toEqual([
-      { rowNumber: 2, email: 'amy@example.com', name: 'Amy Reed', unit: '4', status: 'new' },
+      {
+        rowNumber: 2,
+        email: 'amy@example.com',
+        name: 'Amy Reed',
+        unit: '4',
+        status: 'new',
+      },
     ]);
   });
 
@@ -41,7 +58,10 @@ describe('POST /invites/preview', () => {
 
     const response = await previewRoster(manager, csv);
 
-    expect(response.body.rows).toMatchObject([{ status: 'existing' }, { status: 'new' }]);
+    expect(response.body.rows).toMatchObject([
+      { status: 'existing' },
+      { status: 'new' },
+    ]);
   });
 
   it('says that no email column was found', async () => {
@@ -60,7 +80,10 @@ describe('POST /invites/preview', () => {
   it('rejects a file over 5 MiB', async () => {
     const { manager } = await createTestCommunity(server);
 
-    const response = await previewRoster(manager, Buffer.alloc(MAX_ROSTER_BYTES + 1));
+    const response = await previewRoster(
+      manager,
+      Buffer.alloc(MAX_ROSTER_BYTES + 1),
+    );
 
     expect(response.body.errorCode).toBe('payload_too_large');
   });

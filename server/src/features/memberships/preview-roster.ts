@@ -13,7 +13,11 @@ import type { rosterPreviewSchema } from './schemas.js';
 
 export const MAX_ROSTER_BYTES = 5 * 1024 * 1024;
 
-const PREVIEW_LIMIT: RateLimit = { name: 'roster previews', maxCount: 60, windowMs: HOUR_MS };
+const PREVIEW_LIMIT: RateLimit = {
+  name: 'roster previews',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
 
 export async function previewRoster(
   { db }: Context,
@@ -25,11 +29,22 @@ export async function previewRoster(
   const members = await db
     .select({ email: memberships.email })
     .from(memberships)
-    .where(and(eq(memberships.communityId, manager.communityId), ne(memberships.status, 'removed')));
-  const memberEmails = new Set<string | null>(members.map(({ email }) => email));
+    .where(
+      and(
+        eq(memberships.communityId, manager.communityId),
+        ne(memberships.status, 'removed'),
+      ),
+    );
+  const memberEmails = new Set<string | null>(
+    members.map(({ email }) => email),
+  );
   return {
     sheetName,
-    rows: rows.map((row) => (row.status === 'new' && memberEmails.has(row.email) ? { ...row, status: 'existing' } : row)),
+    rows: rows.map((row) =>
+      row.status === 'new' && memberEmails.has(row.email)
+        ? { ...row, status: 'existing' }
+        : row,
+    ),
   };
 }
 

@@ -4,14 +4,20 @@ import { memberships } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
 import { getResident, type Resident } from './get-resident.js';
-import { isExpiredInvite } from './invite-expiry.js';
+import { matchesExpiredInvite } from './invite-expiry.js';
 import { INVITE_LIMIT, sendInvites } from './invite-mail.js';
 import { assertStatus, lockMembership } from './lock-membership.js';
 import type { resendResultSchema } from './schemas.js';
 
-export async function resendInvite(context: Context, manager: ActiveMembership, membershipId: string): Promise<Resident> {
+export async function resendInvite(
+  context: Context,
+  manager: ActiveMembership,
+  membershipId: string,
+): Promise<Resident> {
   await sendInvites(context, manager, 1, async (transaction) => {
-    assertStatus(await lockMembership(transaction, manager, membershipId), ['invited']);
+    assertStatus(await lockMembership(transaction, manager, membershipId), [
+      'invited',
+    ]);
     return transaction
       .update(memberships)
       .set({ invitedAt: context.clock.getNow(), invitedBy: manager.userId })
@@ -29,16 +35,25 @@ export async function resendExpiredInvites(
   const expiredInvites = await context.db
     .select({ id: memberships.id })
     .from(memberships)
-    .where(and(eq(memberships.communityId, manager.communityId), isExpiredInvite(now)))
+    .where(
+      and(
+        eq(memberships.communityId, manager.communityId),
+        matchesExpiredInvite(now),
+      ),
+    )
     .limit(INVITE_LIMIT.maxCount);
   const ids = expiredInvites.map(({ id }) => id);
-  const resent = await sendInvites(context, manager, ids.length, (transaction) =>
-    transaction
-      .update(memberships)
-      .set({ invitedAt: now, invitedBy: manager.userId })
-      // The repeated expiry check keeps concurrent requests from sending twice.
-      .where(and(inArray(memberships.id, ids), isExpiredInvite(now)))
-      .returning(),
+  const resent = await sendInvites(
+    context,
+    manager,
+    ids.length,
+    (transaction) =>
+      transaction
+        .update(memberships)
+        .set({ invitedAt: now, invitedBy: manager.userId })
+        // The repeated expiry check keeps concurrent requests from sending twice.
+        .where(and(inArray(memberships.id, ids), matchesExpiredInvite(now)))
+        .returning(),
   );
   return { resentCount: resent.length };
 }

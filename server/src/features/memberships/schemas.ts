@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { membershipRole, membershipStatus } from '../../db/schema/index.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { emailSchema, nameSchema, searchSchema, timestampSchema, unitSchema } from '../../http/schemas.js';
+import {
+  emailSchema,
+  nameSchema,
+  searchSchema,
+  timestampSchema,
+  unitSchema,
+} from '../../http/schemas.js';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -31,14 +37,18 @@ export const residentSchema = z
 export const residentDetailSchema = z
   .object({
     ...residentSchema.shape,
-    activePassCount: z.int().meta({ description: 'The number of passes that a removal revokes.' }),
+    activePassCount: z
+      .int()
+      .meta({ description: 'The number of passes that a removal revokes.' }),
     otherUnitResidents: z.array(residentSchema),
   })
   .meta({ id: 'ResidentDetail' });
 
 export const residentPageSchema = createPageSchema(residentSchema);
 
-export const residentSearchSchema = z.object({ search: searchSchema.optional() });
+export const residentSearchSchema = z.object({
+  search: searchSchema.optional(),
+});
 
 export const residentListQuerySchema = z.object({
   ...pageQuerySchema.shape,
@@ -72,7 +82,10 @@ export const inviteBatchSchema = z.object({
   invites: z.array(inviteeSchema).min(1).max(MAX_BATCH_SIZE),
 });
 
-export const inviteBatchResultSchema = z.object({ createdCount: z.int(), skippedCount: z.int() });
+export const inviteBatchResultSchema = z.object({
+  createdCount: z.int(),
+  skippedCount: z.int(),
+});
 
 export const resendResultSchema = z.object({ resentCount: z.int() });
 
@@ -82,13 +95,25 @@ const rosterRowSchema = z
     email: z.string().nullable(),
     name: z.string().nullable(),
     unit: z.string(),
-    status: z.enum(['new', 'existing', 'duplicate', 'missing_email', 'invalid_email', 'too_long']),
+    status: z.enum([
+      'new',
+      'existing',
+      'duplicate',
+      'missing_email',
+      'invalid_email',
+      'too_long',
+    ]),
   })
   .meta({ id: 'RosterRow' });
 
 export const rosterPreviewSchema = z
   .object({
-    sheetName: z.string().nullable().meta({ description: 'The sheet that was read, when the workbook has several.' }),
+    sheetName: z
+      .string()
+      .nullable()
+      .meta({
+        description: 'The sheet that was read, when the workbook has several.',
+      }),
     rows: z.array(rosterRowSchema),
   })
   .meta({ id: 'RosterPreview' });

@@ -1,21 +1,36 @@
 import { eq } from 'drizzle-orm';
-import { memberships, residentPasses, type Membership } from '../../db/schema/index.js';
+import {
+  memberships,
+  residentPasses,
+  type Membership,
+} from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { getResident, type Resident } from './get-resident.js';
 import { assertNotLastManager } from './last-manager.js';
 import { assertStatus, lockMembership } from './lock-membership.js';
 
-export async function suspendResident(context: Context, manager: Membership, membershipId: string): Promise<Resident> {
+export async function suspendResident(
+  context: Context,
+  manager: Membership,
+  membershipId: string,
+): Promise<Resident> {
   await context.db.transaction(async (transaction) => {
     const membership = await lockMembership(transaction, manager, membershipId);
     assertStatus(membership, ['active', 'suspended']);
     await assertNotLastManager(transaction, membership);
-    await transaction.update(memberships).set({ status: 'suspended' }).where(eq(memberships.id, membershipId));
+    await transaction
+      .update(memberships)
+      .set({ status: 'suspended' })
+      .where(eq(memberships.id, membershipId));
   });
   return getResident(context, manager, membershipId);
 }
 
-export async function reactivateResident(context: Context, manager: Membership, membershipId: string): Promise<Resident> {
+export async function reactivateResident(
+  context: Context,
+  manager: Membership,
+  membershipId: string,
+): Promise<Resident> {
   await context.db.transaction(async (transaction) => {
     const membership = await lockMembership(transaction, manager, membershipId);
     assertStatus(membership, ['active', 'suspended']);
@@ -24,9 +39,17 @@ export async function reactivateResident(context: Context, manager: Membership, 
     // denied with reason suspended. It must not become valid again.
     await transaction
       .update(residentPasses)
-      .set({ walletSerial: null, walletPlatform: 'none', downloadTokenHash: null, downloadExpiresAt: null })
+      .set({
+        walletSerial: null,
+        walletPlatform: 'none',
+        downloadTokenHash: null,
+        downloadExpiresAt: null,
+      })
       .where(eq(residentPasses.membershipId, membershipId));
-    await transaction.update(memberships).set({ status: 'active' }).where(eq(memberships.id, membershipId));
+    await transaction
+      .update(memberships)
+      .set({ status: 'active' })
+      .where(eq(memberships.id, membershipId));
   });
   return getResident(context, manager, membershipId);
 }

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import type { GateEvent } from '../../db/schema/index.js';
+import { formatUnit } from '../memberships/format-unit.js';
 
 export interface PushText {
   title: string;
@@ -128,11 +129,7 @@ function formatTime(at: Date, timezone: string): string {
 
 function formatResident({ actorName, unit }: EventDetails): string {
   const name = actorName ?? 'A resident';
-  if (!unit) {
-    return name;
-  }
-  // A unit with a space in it is an address, such as "12 Oak Lane".
-  return unit.includes(' ') ? `${name} (${unit})` : `${name} (Unit ${unit})`;
+  return unit ? `${name} (${formatUnit(unit)})` : name;
 }
 
 function formatRemainingUses(remainingUses: number | null): string | undefined {

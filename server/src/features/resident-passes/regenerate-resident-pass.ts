@@ -1,5 +1,9 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { memberships, residentPasses, sessions } from '../../db/schema/index.js';
+import {
+  memberships,
+  residentPasses,
+  sessions,
+} from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
 import { getResidentPass } from './get-resident-pass.js';

@@ -7,7 +7,7 @@ import {
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ResponseOf } from '../../http/add-route.js';
-import { getInviteCutoff } from '../memberships/invite-expiry.js';
+import { isInviteExpired } from '../memberships/invite-expiry.js';
 import { joinFirstInvites } from './join-first-invites.js';
 import type { accountSchema } from './schemas.js';
 
@@ -45,9 +45,7 @@ export async function getAccount(
       status: membership.status,
       invitedName: membership.invitedName,
       invitedAt: membership.invitedAt,
-      isInviteExpired:
-        membership.status === 'invited' &&
-        membership.invitedAt <= getInviteCutoff(now),
+      isInviteExpired: isInviteExpired(membership, now),
       joinedAt: membership.joinedAt,
       community,
     })),

@@ -91,7 +91,9 @@ describe('createSaveUrl', () => {
     ['', 'Gate pass'],
   ])('shows unit %j as subheader %j', async (unit, expectedValue) => {
     expect(decodeJwt(await createJwt({ unit })).payload).toMatchObject({
-      genericObjects: [{ subheader: { defaultValue: { value: expectedValue } } }],
+      genericObjects: [
+        { subheader: { defaultValue: { value: expectedValue } } },
+      ],
     });
   });
 

@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
+import { formatUnit } from '../memberships/format-unit.js';
 import {
   formatWalletPayload,
   type GoogleWalletSigner,
@@ -35,7 +36,7 @@ export function createGoogleWalletSigner({
 
   return {
     async createSaveUrl(content, { logoUrl, issuedAt }): Promise<string> {
-      const subheader = formatSubheader(content.unit);
+      const subheader = formatUnit(content.unit) || 'Gate pass';
       const passObject = {
         // A save link does not update an existing object, so each
         // walletSerial has its own object id.
@@ -65,11 +66,6 @@ export function createGoogleWalletSigner({
       return SAVE_URL_PREFIX + jwt;
     },
   };
-}
-
-/** A unit with white space, such as a street address, takes no prefix. */
-function formatSubheader(unit: string): string {
-  return /^\S+$/.test(unit) ? `Unit ${unit}` : unit || 'Gate pass';
 }
 
 function createLocalizedString(

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { formatPersonName, formatUnit, splitEmailCell } from './cell-values.js';
+import {
+  formatPersonName,
+  normalizeUnitCell,
+  splitEmailCell,
+} from './cell-values.js';
 
 describe('splitEmailCell', () => {
   it.each([
@@ -36,12 +40,12 @@ describe('formatPersonName', () => {
   });
 });
 
-describe('formatUnit', () => {
+describe('normalizeUnitCell', () => {
   it.each([
     ['12.0', '12'],
     ['007', '007'],
     ['2.10', '2.10'],
   ])('formats "%s" as "%s"', (cell, expectedUnit) => {
-    expect(formatUnit(cell)).toBe(expectedUnit);
+    expect(normalizeUnitCell(cell)).toBe(expectedUnit);
   });
 });

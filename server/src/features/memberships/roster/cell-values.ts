@@ -30,6 +30,6 @@ export function formatPersonName(cell: string): string {
 }
 
 /** Removes the ".0" that data tools append to whole numbers. Keeps leading zeros. */
-export function formatUnit(cell: string): string {
+export function normalizeUnitCell(cell: string): string {
   return cell.replace(/^(\d+)\.0$/, '$1');
 }

@@ -190,7 +190,9 @@ describe('columns', () => {
 
 describe('rows', () => {
   it('reads two semicolon-separated columns under title rows', async () => {
-    const row = await readFirstRow('Owners\nMay 4, 2027\n\nName;Email\nReed, Amy;amy@example.com');
+    const row = await readFirstRow(
+      'Owners\nMay 4, 2027\n\nName;Email\nReed, Amy;amy@example.com',
+    );
 
     expect(row).toMatchObject({ name: 'Amy Reed', email: 'amy@example.com' });
   });

@@ -1,5 +1,9 @@
 import { emailSchema, unitSchema, nameSchema } from '../../../http/schemas.js';
-import { formatPersonName, formatUnit, splitEmailCell } from './cell-values.js';
+import {
+  formatPersonName,
+  normalizeUnitCell,
+  splitEmailCell,
+} from './cell-values.js';
 import { findLayout, type Layout, type PersonColumns } from './find-layout.js';
 import { readSheets } from './read-sheets.js';
 import { RosterError } from './roster-error.js';
@@ -72,7 +76,7 @@ function readRow(row: string[], rowNumber: number, layout: Layout): Person[] {
   const unit =
     layout.unitIndex === undefined
       ? ''
-      : formatUnit(row[layout.unitIndex] ?? '');
+      : normalizeUnitCell(row[layout.unitIndex] ?? '');
   const contacts = layout.people.flatMap((columns) =>
     readContacts(row, columns),
   );
@@ -115,6 +119,8 @@ function getStatus(
   if (email === null) return 'missing_email';
   if (!emailSchema.safeParse(email).success) return 'invalid_email';
   if (newEmails.has(email)) return 'duplicate';
-  const isWithinLimits = nameSchema.nullable().safeParse(name).success && unitSchema.safeParse(unit).success;
+  const isWithinLimits =
+    nameSchema.nullable().safeParse(name).success &&
+    unitSchema.safeParse(unit).success;
   return isWithinLimits ? 'new' : 'too_long';
 }

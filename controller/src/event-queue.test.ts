@@ -68,3 +68,16 @@ it('uploads an event that could not be written to disk', async () => {
 
   await expect.poll(() => server.events).toHaveLength(1);
 });
+
+it('starts with an empty queue when the stored events cannot be read', async () => {
+  const { server, stateStore, stop } = await startTestController();
+  stop();
+  vi.spyOn(stateStore, 'readPendingEvents').mockImplementationOnce(() => {
+    throw new Error('State file pending-events.json is invalid');
+  });
+  const { manualInput } = await startTestController({ server, stateStore });
+
+  manualInput.emit('activation');
+
+  await expect.poll(() => server.events).toMatchObject([{ type: 'manual' }]);
+});

@@ -25,11 +25,19 @@ interface EventQueueOptions {
 
 /** Stores events until the server confirms them. It deduplicates them by id. */
 export class EventQueue {
-  private events: PendingEvent[];
+  private events: PendingEvent[] = [];
   private isFlushing = false;
 
   constructor(private readonly options: EventQueueOptions) {
-    this.events = options.stateStore.readPendingEvents();
+    try {
+      this.events = options.stateStore.readPendingEvents();
+    } catch (error) {
+      // A corrupt queue file must not stop the gate from opening.
+      options.logger.error(
+        { err: error },
+        'readPendingEvents failed; the queue starts empty',
+      );
+    }
   }
 
   addEvent(type: PendingEvent['type']): void {

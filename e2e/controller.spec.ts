@@ -19,6 +19,25 @@ test('a scan whose response is lost opens the gate and counts one use', async ({
   expect(usedCount).toBe(1);
 });
 
+test('an open whose acknowledgement response is lost opens the gate and logs one event', async ({
+  manager,
+  gate,
+  controller,
+}) => {
+  controller.network.dropNextResponse();
+
+  await getData(
+    manager.api.POST('/gates/{gateId}/open', {
+      params: { path: { gateId: gate.id } },
+      body: {},
+    }),
+  );
+
+  await expect.poll(() => controller.relayClosureCount).toBe(1);
+  const events = await getData(manager.api.GET('/events'));
+  expect(events.items).toMatchObject([{ type: 'app_open' }]);
+});
+
 test('a manual open during an outage is logged once, although its upload is repeated', async ({
   manager,
   controller,

@@ -67,14 +67,18 @@ export class ApiClient {
     });
   }
 
-  /** Resolves only when the server accepts the acknowledgement. */
+  /**
+   * Resolves only when the server accepts the acknowledgement. Every attempt
+   * carries one `acknowledgementId`, so a lost response still opens the gate.
+   */
   acknowledgeCommand(
     commandId: string,
     state: 'acked' | 'failed',
   ): Promise<void> {
+    const body = { commandId, state, acknowledgementId: randomUUID() };
     return this.retryUntilDeadline(async (signal) => {
       const { error, response } = await this.client.POST('/controller/ack', {
-        body: { commandId, state },
+        body,
         signal,
       });
       if (response.status !== 204) {

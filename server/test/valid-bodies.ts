@@ -15,7 +15,11 @@ const inviteFields = { email: 'sam@example.org', unit: '7', name: 'Sam Patel' };
 
 /** For each operation that takes JSON, a body that passes its schema and sets every field. */
 export const validBodies: Record<string, object> = {
-  acknowledgeCommand: { commandId: randomUUID(), state: 'acked' },
+  acknowledgeCommand: {
+    commandId: randomUUID(),
+    state: 'acked',
+    acknowledgementId: randomUUID(),
+  },
   countUsageEvent: { eventName: 'app_opened' },
   createCommunity: { name: 'Oak Hill', timezone: 'UTC', unit: '1' },
   createGate: gateFields,

@@ -96,4 +96,3 @@ export const openCommands = pgTable(
       .where(sql`${table.state} = 'pending'`),
   ],
 );
-export type OpenCommand = typeof openCommands.$inferSelect;

@@ -28,6 +28,10 @@ export const controllerParamsSchema = z.object({ controllerId: z.uuid() });
 export const acknowledgeCommandSchema = z.object({
   commandId: z.uuid(),
   state: z.enum(['acked', 'failed']),
+  acknowledgementId: z
+    .uuid()
+    .optional()
+    .describe('A retry of the accepted acknowledgementId is accepted again.'),
 });
 
 export const reportEventsSchema = z.object({

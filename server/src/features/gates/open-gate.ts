@@ -5,12 +5,14 @@ import {
   type NotificationListener,
 } from '../../db/notifications.js';
 import { getOnlyRow } from '../../db/rows.js';
-import { openCommands, type OpenCommand } from '../../db/schema/index.js';
+import { openCommands } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
+import type { ResponseOf } from '../../http/add-route.js';
 import { ApiError } from '../../http/api-error.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
 import { getGate } from './list-gates.js';
 import { checkOpenRateLimits } from './open-rate-limit.js';
+import type { openCommandSchema } from './schemas.js';
 import { ACK_TIMEOUT_MS, timeOutCommand } from './settle-command.js';
 
 const MAX_REQUEST_AGE_MS = 10_000;
@@ -21,7 +23,7 @@ export async function openGate(
   membership: ActiveMembership,
   gateId: string,
   requestedAt: Date | undefined,
-): Promise<OpenCommand> {
+): Promise<ResponseOf<typeof openCommandSchema>> {
   const { db, clock, listener } = context;
   const now = clock.getNow();
   if (
@@ -51,15 +53,13 @@ export async function openGate(
   try {
     await db.transaction(async (transaction) => {
       await checkOpenRateLimits(transaction, membership.userId, now);
-      await transaction
-        .insert(openCommands)
-        .values({
-          id: commandId,
-          gateId,
-          userId: membership.userId,
-          membershipId: membership.id,
-          createdAt: now,
-        });
+      await transaction.insert(openCommands).values({
+        id: commandId,
+        gateId,
+        userId: membership.userId,
+        membershipId: membership.id,
+        createdAt: now,
+      });
       await sendNotification(transaction, 'command_created', {
         commandId,
         controllerId: controller.id,
@@ -102,9 +102,14 @@ function subscribeToSettlement(
 async function getAcknowledgedCommand(
   { db }: Context,
   commandId: string,
-): Promise<OpenCommand> {
+): Promise<ResponseOf<typeof openCommandSchema>> {
+  const { id, gateId, userId, membershipId, state, createdAt, ackAt } =
+    openCommands;
   const command = getOnlyRow(
-    await db.select().from(openCommands).where(eq(openCommands.id, commandId)),
+    await db
+      .select({ id, gateId, userId, membershipId, state, createdAt, ackAt })
+      .from(openCommands)
+      .where(eq(openCommands.id, commandId)),
   );
   if (command.state === 'failed') {
     throw new ApiError(

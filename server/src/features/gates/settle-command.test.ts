@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { createTestCommunity, createTestGate } from '../../../test/fixtures.js';
@@ -130,5 +131,47 @@ describe('settling an open command', () => {
     await runSweep(context);
 
     expect(await manager.listEvents()).toMatchObject([{ reason: 'timed_out' }]);
+  });
+});
+
+describe('a second acknowledgement', () => {
+  const acknowledgementId = randomUUID();
+
+  async function createAcknowledgedCommand() {
+    const fixture = await createPendingCommand();
+    const body = {
+      commandId: fixture.commandId,
+      state: 'acked',
+      acknowledgementId,
+    };
+    await fixture.controller.post('/controller/ack', body).expect(204);
+    return { ...fixture, body };
+  }
+
+  it('with the same acknowledgementId is accepted without a second event', async () => {
+    const { manager, controller, body } = await createAcknowledgedCommand();
+
+    expect((await controller.post('/controller/ack', body)).status).toBe(204);
+    expect(await manager.listEvents()).toHaveLength(1);
+  });
+
+  it('with another acknowledgementId is refused', async () => {
+    const { controller, body } = await createAcknowledgedCommand();
+
+    const response = await controller.post('/controller/ack', {
+      ...body,
+      acknowledgementId: randomUUID(),
+    });
+
+    expect(response.body.errorCode).toBe('command_not_pending');
+  });
+
+  it('with the same acknowledgementId is refused after 8 s', async () => {
+    const { controller, body } = await createAcknowledgedCommand();
+    server.clock.advanceBy(ACK_TIMEOUT_MS);
+
+    const response = await controller.post('/controller/ack', body);
+
+    expect(response.body.errorCode).toBe('command_not_pending');
   });
 });

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
 import { addMilliseconds } from '../../clock.js';
 import {
   gateEvents,
@@ -9,6 +11,7 @@ import {
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { createUnpairedControllerError } from '../controllers/authenticate-controller.js';
+import type { acknowledgeCommandSchema } from '../controllers/schemas.js';
 
 export const ACK_TIMEOUT_MS = 8_000;
 
@@ -25,22 +28,39 @@ const EVENT_BY_STATE = {
 export async function acknowledgeCommand(
   context: Context,
   { gateId }: Controller,
-  commandId: string,
-  state: 'acked' | 'failed',
+  {
+    commandId,
+    state,
+    acknowledgementId = randomUUID(),
+  }: z.output<typeof acknowledgeCommandSchema>,
 ): Promise<void> {
   if (gateId === null) {
     throw createUnpairedControllerError();
   }
-  const settledCount = await settleCommands(
-    context,
-    state,
+  const isCurrentCommand = and(
+    eq(openCommands.id, commandId),
+    eq(openCommands.gateId, gateId),
+    gt(openCommands.createdAt, getAckCutoff(context)),
+  );
+  if (
+    (await settleCommands(
+      context,
+      state,
+      isCurrentCommand,
+      acknowledgementId,
+    )) > 0
+  ) {
+    return;
+  }
+  // The relay closes only on a 204, so a retry after a lost response must get one too.
+  const retriedCount = await context.db.$count(
+    openCommands,
     and(
-      eq(openCommands.id, commandId),
-      eq(openCommands.gateId, gateId),
-      gt(openCommands.createdAt, getAckCutoff(context)),
+      isCurrentCommand,
+      eq(openCommands.acknowledgementId, acknowledgementId),
     ),
   );
-  if (settledCount === 0) {
+  if (retriedCount === 0) {
     throw new ApiError(
       'command_not_pending',
       `command ${commandId} is not pending at this controller's gate`,
@@ -78,12 +98,17 @@ function settleCommands(
   { db, clock }: Context,
   state: keyof typeof EVENT_BY_STATE,
   condition: SQL | undefined,
+  acknowledgementId?: string,
 ): Promise<number> {
   const now = clock.getNow();
   return db.transaction(async (transaction) => {
     const settled = await transaction
       .update(openCommands)
-      .set({ state, ackAt: state === 'timed_out' ? null : now })
+      .set({
+        state,
+        acknowledgementId,
+        ackAt: state === 'timed_out' ? null : now,
+      })
       .from(memberships)
       .where(
         and(
@@ -100,15 +125,13 @@ function settleCommands(
         unit: memberships.unit,
       });
     if (settled.length > 0) {
-      await transaction
-        .insert(gateEvents)
-        .values(
-          settled.map((command) => ({
-            ...command,
-            ...EVENT_BY_STATE[state],
-            at: now,
-          })),
-        );
+      await transaction.insert(gateEvents).values(
+        settled.map((command) => ({
+          ...command,
+          ...EVENT_BY_STATE[state],
+          at: now,
+        })),
+      );
     }
     return settled.length;
   });

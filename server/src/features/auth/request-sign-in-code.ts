@@ -32,16 +32,6 @@ export async function requestSignInCode(
   await consumeRateLimit(db, EMAIL_LIMIT, email);
 
   const signInCode = String(randomInt(1_000_000)).padStart(6, '0');
-  const values = {
-    codeHash: hashSecret(signInCode),
-    attemptCount: 0,
-    expiresAt: addMilliseconds(clock.getNow(), CODE_LIFETIME_MS),
-  };
-  await db
-    .insert(signInCodes)
-    .values({ email, ...values })
-    .onConflictDoUpdate({ target: signInCodes.email, set: values });
-
   try {
     await mailSender.sendMail(
       renderSignInCodeMail({
@@ -59,4 +49,15 @@ export async function requestSignInCode(
       'the SMTP server did not accept the sign-in code message',
     );
   }
+
+  // Stored last, so that a failed resend leaves the earlier code valid.
+  const values = {
+    codeHash: hashSecret(signInCode),
+    attemptCount: 0,
+    expiresAt: addMilliseconds(clock.getNow(), CODE_LIFETIME_MS),
+  };
+  await db
+    .insert(signInCodes)
+    .values({ email, ...values })
+    .onConflictDoUpdate({ target: signInCodes.email, set: values });
 }

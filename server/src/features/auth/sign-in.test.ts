@@ -147,6 +147,20 @@ describe('POST /auth/code', () => {
     });
   });
 
+  it('keeps the earlier code valid when the mail of a resend fails', async () => {
+    const email = createTestEmail();
+    await server.anonymous.post('/auth/code', { email });
+    server.mailSender.error = new Error('connection refused');
+    await server.anonymous.post('/auth/code', { email }).expect(503);
+
+    const response = await server.anonymous.post('/auth/verify', {
+      email,
+      signInCode: server.mailSender.getSignInCode(email),
+    });
+
+    expect(response.status).toBe(200);
+  });
+
   it('does not count requests whose mail failed', async () => {
     const email = createTestEmail();
     server.mailSender.error = new Error('connection refused');

@@ -8,7 +8,7 @@ import type { Context, Dependencies } from './dependencies.js';
 import { ControllerChannel } from './features/controllers/controller-channel.js';
 import { EventStreams } from './features/events/event-streams.js';
 import { createScanRateLimiter } from './features/scans/validate-scan.js';
-import { JobRunner } from './jobs/job-runner.js';
+import { JOB_QUEUES, JobRunner } from './jobs/job-runner.js';
 
 /** Longer than the open command's timeout, so that pending opens get an answer. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -46,8 +46,10 @@ export async function startServer(
     eventStreams: new EventStreams(dependencies, listener),
     scanRateLimiter: createScanRateLimiter(),
   };
-  const jobRunner = new JobRunner(context, isCronEnabled);
-  await jobRunner.start();
+  const jobRunners = JOB_QUEUES.map(
+    (queue) => new JobRunner(context, queue, isCronEnabled),
+  );
+  await Promise.all(jobRunners.map((runner) => runner.start()));
   const channel = new ControllerChannel(context);
 
   const app = createApp(context);
@@ -68,7 +70,7 @@ export async function startServer(
     stop: async () => {
       context.eventStreams.closeAll();
       await Promise.all([closeHttpServer(httpServer), channel.close()]);
-      await jobRunner.stop();
+      await Promise.all(jobRunners.map((runner) => runner.stop()));
       await listener.close();
     },
   };

@@ -12,12 +12,35 @@ import { serializeError } from '../logger.js';
 import type { TaskDefinition } from './jobs.js';
 import { sweepTask } from './sweep.js';
 
-const CONCURRENCY = 10;
 const BATCH_DELAY_MS = 50;
 const RESTART_DELAY_MS = 1_000;
-const TASKS: TaskDefinition[] = [sweepTask, ...pushTasks, ...membershipTasks];
 
-/** Runs the job queue, which exits when it cannot record a job's outcome, and restarts it. */
+interface JobQueue {
+  tasks: TaskDefinition[];
+  workerOptions: GraphileConfig.WorkerOptions;
+}
+
+export const JOB_QUEUES: JobQueue[] = [
+  {
+    tasks: [sweepTask, ...pushTasks],
+    workerOptions: { concurrentJobs: 10, localQueue: { size: 100 } },
+  },
+  // Mail has workers of its own, so that a slow SMTP server cannot delay pushes.
+  {
+    tasks: membershipTasks,
+    workerOptions: {
+      concurrentJobs: 3,
+      pollInterval: 500,
+      // Without refetchDelay, every push job would wake this queue for an empty query.
+      localQueue: {
+        size: 3,
+        refetchDelay: { durationMs: 500, maxAbortThreshold: Infinity },
+      },
+    },
+  },
+];
+
+/** Runs one job queue, which exits when it cannot record a job's outcome, and restarts it. */
 export class JobRunner {
   private runner?: Runner;
   private restartTimer?: NodeJS.Timeout;
@@ -26,11 +49,12 @@ export class JobRunner {
 
   constructor(
     private readonly context: Context,
+    private readonly queue: JobQueue,
     private readonly isCronEnabled: boolean,
   ) {}
 
   async start(): Promise<void> {
-    this.runner = await runQueue(this.context, this.isCronEnabled);
+    this.runner = await runQueue(this.context, this.queue, this.isCronEnabled);
     this.runner.events.once('stop', () => this.scheduleRestart());
   }
 
@@ -58,20 +82,24 @@ export class JobRunner {
   }
 }
 
-function runQueue(context: Context, isCronEnabled: boolean): Promise<Runner> {
-  const cronItems = TASKS.flatMap(({ name, cronPattern }) =>
+function runQueue(
+  context: Context,
+  { tasks, workerOptions }: JobQueue,
+  isCronEnabled: boolean,
+): Promise<Runner> {
+  const cronItems = tasks.flatMap(({ name, cronPattern }) =>
     cronPattern && isCronEnabled
       ? [{ task: name, match: cronPattern, options: { maxAttempts: 1 } }]
       : [],
   );
   return run({
     pgPool: context.db.$client,
-    concurrency: CONCURRENCY,
     noHandleSignals: true,
     preset: {
-      // Without batching, a failure to record a job's outcome is an unhandled
-      // rejection, which terminates the process.
       worker: {
+        ...workerOptions,
+        // Without batching, a failure to record a job's outcome is an unhandled
+        // rejection, which terminates the process.
         completeJobBatchDelay: BATCH_DELAY_MS,
         failJobBatchDelay: BATCH_DELAY_MS,
       },
@@ -82,7 +110,7 @@ function runQueue(context: Context, isCronEnabled: boolean): Promise<Runner> {
       }
     }),
     taskList: Object.fromEntries(
-      TASKS.map((task) => [task.name, bindTask(task, context)]),
+      tasks.map((task) => [task.name, bindTask(task, context)]),
     ),
     parsedCronItems: parseCronItems(cronItems),
   });

@@ -83,6 +83,25 @@ describe('runSweep', () => {
     ]);
   });
 
+  it.each([
+    [23, 1],
+    [25, 0],
+  ])(
+    'after %i hours keeps %i of 1 settled commands',
+    async (elapsedHours, expectedCount) => {
+      const { resident, gate, controller } = await createTestCommunity(server);
+      await controller.connect();
+      await resident.post(`/gates/${gate.id}/open`).expect(200);
+      server.clock.advanceBy(elapsedHours * HOUR_MS);
+
+      await runSweep(server.context);
+
+      expect(
+        await server.db.$count(openCommands, eq(openCommands.gateId, gate.id)),
+      ).toBe(expectedCount);
+    },
+  );
+
   it('deletes an unpaired controller that has been silent for 30 days', async () => {
     const { body } = await server.anonymous.post('/controller/register', {
       firmwareVersion: '1.0.0',

@@ -4,6 +4,7 @@ import {
   authorizationCodes,
   controllers,
   guestPasses,
+  openCommands,
   rateLimits,
   sessions,
   signInCodes,
@@ -13,6 +14,8 @@ import { timeOutAbandonedCommands } from '../features/gates/settle-command.js';
 import { unlockAbandonedJobs, type TaskDefinition } from './jobs.js';
 
 const UNPAIRED_CONTROLLER_RETENTION_MS = 30 * DAY_MS;
+/** Longer than the window of the open rate limit, which counts commands. */
+const COMMAND_RETENTION_MS = DAY_MS;
 /** Longer than any job runs, and shorter than a push's lifetime. */
 const JOB_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -35,6 +38,11 @@ export async function runSweep(context: Context): Promise<void> {
       and(eq(guestPasses.status, 'active'), lte(guestPasses.expiresAt, now)),
     );
 
+  await db
+    .delete(openCommands)
+    .where(
+      lt(openCommands.createdAt, addMilliseconds(now, -COMMAND_RETENTION_MS)),
+    );
   await db.delete(sessions).where(lte(sessions.expiresAt, now));
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
   await db

@@ -60,7 +60,12 @@ function matchesFilters(
   }: z.output<typeof eventFiltersSchema>,
 ): SQL | undefined {
   // Filtering redacted events by person or pass would reveal whose they are.
-  const residentsSeeAll = community.residentsSeeAll && !passId && !membershipId;
+  const isFilteredByPerson = Boolean(passId ?? membershipId);
+  // Other people's events of these types are never visible. Saying so lets the
+  // query read the member's events instead of all events of the type.
+  const isNeverOpened = type === 'denied_scan' || type === 'command_failed';
+  const residentsSeeAll =
+    community.residentsSeeAll && !isFilteredByPerson && !isNeverOpened;
   const zone = community.timezone;
   return and(
     eq(gateEvents.communityId, community.id),

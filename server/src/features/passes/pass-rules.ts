@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { guestPasses, type GuestPass } from '../../db/schema/index.js';
 
 export const MAX_PASS_HOURS = 720;
@@ -21,7 +21,12 @@ export function hasPassStatus(status: PassStatus, now: Date): SQL | undefined {
   const isStoredAsActive = eq(guestPasses.status, 'active');
   switch (status) {
     case 'active':
-      return and(isStoredAsActive, gt(guestPasses.expiresAt, now));
+      // The planner takes status and expiresAt for independent, expects few rows
+      // and sorts every active pass. coalesce hides the second condition from it.
+      return and(
+        isStoredAsActive,
+        sql`coalesce(${gt(guestPasses.expiresAt, now)})`,
+      );
     case 'expired':
       return or(
         eq(guestPasses.status, 'expired'),

@@ -26,7 +26,7 @@ export const INVITE_LIMIT: RateLimit = {
 
 /** A higher number sorts later, so that the query for push jobs does not read past a roster import's jobs. */
 const JOB_PRIORITY = 10;
-/** With exponential backoff, the attempts span about 15 hours. */
+/** With exponential backoff, the attempts span about 22 hours. */
 const JOB_MAX_ATTEMPTS = 13;
 
 const payloadSchema = z.object({ membershipId: z.uuid() });

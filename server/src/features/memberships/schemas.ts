@@ -108,12 +108,9 @@ const rosterRowSchema = z
 
 export const rosterPreviewSchema = z
   .object({
-    sheetName: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'The sheet that was read, when the workbook has several.',
-      }),
+    sheetName: z.string().nullable().meta({
+      description: 'The sheet that was read, when the workbook has several.',
+    }),
     rows: z.array(rosterRowSchema),
   })
   .meta({ id: 'RosterPreview' });

@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.gatepost';
 const BRAND_COLOR = '#ed4b00';
+const PHOTO_LIBRARY_PURPOSE =
+  'Gatepost saves a guest pass to your photos when you choose Save Image.';
 
 /** The host of the server's PUBLIC_URL. When set, pass links open the app. */
 const appLinksHost = process.env.APP_LINKS_HOST;
@@ -52,6 +54,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: appLinksHost ? [`applinks:${appLinksHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image action needs this key.
+      NSPhotoLibraryAddUsageDescription: PHOTO_LIBRARY_PURPOSE,
+      // App Store Connect requires this key because react-native-share links PHPhotoLibrary.
+      NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PURPOSE,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [

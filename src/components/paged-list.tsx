@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../api';
 import { spacing, useTheme } from '../theme';
@@ -49,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -111,7 +113,8 @@ export function PagedList<Item extends { id: string }>({
         <>
           {query.isFetchingNextPage && (
             <ActivityIndicator
-              aria-label={t('loading')}
+              accessible
+              accessibilityLabel={t('loading')}
               color={colors.textSecondary}
             />
           )}
@@ -132,7 +135,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         ...styles.content,
-        paddingBottom: hasFab ? FAB_CLEARANCE : spacing.xl,
+        paddingBottom: hasFab ? FAB_CLEARANCE : insets.bottom + spacing.xl,
       }}
     />
   );

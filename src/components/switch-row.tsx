@@ -33,7 +33,8 @@ export function SwitchRow({
       trailing={
         <Switch
           accessible
-          aria-label={title}
+          // On a phone, Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}

@@ -1,7 +1,7 @@
 import { addGuestPass } from '../../../dev/fake-api/passes';
 import { createFakeState } from '../../../dev/fake-api/state';
 import type { GuestPass } from './pass-state';
-import { formatPassSummary, formatShareMessage } from './pass-text';
+import { formatHost, formatPassSummary, formatShareMessage } from './pass-text';
 
 const community = { name: 'Cedar Ridge', timezone: 'America/Los_Angeles' };
 const now = new Date('2027-01-12T09:41-08:00');
@@ -79,6 +79,17 @@ describe('formatShareMessage', () => {
   ])('keeps the guest name %s as typed', (guestName) => {
     expect(formatShareMessage(createPass({ guestName }), community)).toContain(
       `to Cedar Ridge for ${guestName}.`,
+    );
+  });
+});
+
+describe('formatHost', () => {
+  it.each([
+    ['14', 'Sam Patel · Unit 14'],
+    ['12 Oak Lane', 'Sam Patel · 12 Oak Lane'],
+  ])('formats hostUnit %s as %s', (hostUnit, expected) => {
+    expect(formatHost(createPass({ hostName: 'Sam Patel', hostUnit }))).toBe(
+      expected,
     );
   });
 });

@@ -7,6 +7,7 @@ import {
   formatWeekday,
   getDayOffset,
 } from '../../time';
+import { formatUnit } from '../community-switcher/format-membership';
 import { getPassState, type GuestPass } from './pass-state';
 import { formatSchedule, formatWeekdays } from './schedule';
 
@@ -99,7 +100,7 @@ export function formatPassSummary(
 }
 
 export function formatHost({ hostName, hostUnit }: GuestPass): string {
-  const unit = hostUnit && i18n.t('passes:unit', { unit: hostUnit });
+  const unit = hostUnit && formatUnit(hostUnit);
   return [hostName, unit].filter(Boolean).join(' · ');
 }
 

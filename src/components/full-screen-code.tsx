@@ -9,6 +9,7 @@ import { Button } from './button';
 import { OfflineBanner } from './offline-banner';
 import { QrCode } from './qr-code';
 import { Text } from './text';
+import { useCloseOnBlur } from './use-close-on-blur';
 
 const MAX_CODE_SIZE = 420;
 
@@ -39,6 +40,7 @@ export function FullScreenCode({
   const { width } = useWindowDimensions();
   const codeSize = Math.min(MAX_CODE_SIZE, width - 2 * spacing.screenEdge);
   const { display } = useServices();
+  useCloseOnBlur(isVisible, onClose);
 
   useEffect(
     () => (isVisible ? display.maximizeBrightness() : undefined),

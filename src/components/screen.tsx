@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +7,7 @@ import { createThemedStyles, minHeights, spacing } from '../theme';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
+import { useNavigateBack } from './use-navigate-back';
 import { useRefreshControl } from './use-refresh-control';
 
 interface TabScreenProps {
@@ -60,8 +60,6 @@ export interface StackScreenProps {
   /** A `TextButton` or `IconButton` at the end of the header. */
   action?: ReactNode;
   hasBackButton?: boolean;
-  /** Replaces the default, which goes back, or to Home when a link opened the screen. */
-  onBack?: () => void;
   /** The text after "Offline" in the banner. */
   offlineDetail?: string;
   /** A `ScreenScrollView` or `PagedList`. */
@@ -72,22 +70,13 @@ export function StackScreen({
   title,
   action,
   hasBackButton = true,
-  onBack,
   offlineDetail,
   children,
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const router = useRouter();
-
-  function navigateBack(): void {
-    if (router.canGoBack()) {
-      router.back();
-    } else {
-      router.replace('/');
-    }
-  }
+  const navigateBack = useNavigateBack();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -98,7 +87,7 @@ export function StackScreen({
               icon="chevron-back"
               label={t('back')}
               variant="plain"
-              onPress={onBack ?? navigateBack}
+              onPress={navigateBack}
             />
           )}
         </View>

@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, motion, radii, spacing } from '../theme';
 import { Text } from './text';
+import { useCloseOnBlur } from './use-close-on-blur';
 
 const ENTER_OFFSET = 240;
 const DISMISS_OFFSET = 80;
@@ -106,6 +107,7 @@ export function Sheet({
 }: SheetPanelProps & { isVisible: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useCloseOnBlur(isVisible, panelProps.onClose);
 
   return (
     <Modal

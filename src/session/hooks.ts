@@ -21,6 +21,18 @@ export function useAccess(): AccessState {
   return use(AccessContext);
 }
 
+/** The first screen that the route guards allow. Navigation to a guarded route does nothing. */
+export function useHomePath(): string {
+  const { isSignedIn, account, membership } = useAccess();
+  if (!isSignedIn) {
+    return '/sign-in';
+  }
+  if (!account?.user.name) {
+    return '/name';
+  }
+  return membership?.status === 'active' ? '/' : '/no-access';
+}
+
 export function useAccount(): Account {
   const { account } = useAccess();
   if (!account) {

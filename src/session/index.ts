@@ -3,6 +3,7 @@ export {
   useAccess,
   useAccount,
   useCurrentUser,
+  useHomePath,
   useMembership,
   useRefreshAccount,
   useSelectCommunity,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { FakeApi } from '../../../../dev/fake-api';
@@ -49,6 +50,44 @@ describe('a tap', () => {
     expect(screen).toHavePathname(`/events/${event.id}`);
     await user.press(screen.getByRole('button', { name: 'Back' }));
     expect(screen).toHavePathname('/');
+  });
+
+  it.each([
+    ['a sheet', /Switch community/, 'Close'],
+    ['the full-screen code', /full screen/, 'Done'],
+  ])(
+    'closes %s, which would cover the pass',
+    async (_modal, openLabel, closeLabel) => {
+      const app = await renderApp();
+      await app.user.press(
+        await screen.findByRole('button', { name: openLabel }),
+      );
+      await screen.findByRole('button', { name: closeLabel });
+
+      await tapNotification(app, {
+        communityId: app.api.state.membership.communityId,
+        passId: addGuestPass(app.api.state).id,
+      });
+
+      expect(
+        screen.queryByLabelText(closeLabel, { includeHiddenElements: true }),
+      ).toBeNull();
+    },
+  );
+
+  it('opens no second event stream from a pass link', async () => {
+    const app = await renderApp();
+    act(() => router.navigate('/p/OTHERTOKEN'));
+    await screen.findByText('You have a guest pass');
+    const { id: passId } = addGuestPass(app.api.state);
+
+    await tapNotification(app, {
+      communityId: app.api.state.membership.communityId,
+      passId,
+    });
+
+    expect(screen).toHavePathname(`/passes/${passId}`);
+    expect(app.api.getRequests('GET /events/stream')).toHaveLength(1);
   });
 
   it('adds no second screen for the pass that is already open', async () => {

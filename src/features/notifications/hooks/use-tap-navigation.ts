@@ -1,4 +1,4 @@
-import { usePathname, useRouter } from 'expo-router';
+import { usePathname, useRouter, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ export function useTapNavigation(): void {
   const { notifications } = useServices();
   const router = useRouter();
   const pathname = usePathname();
+  const [rootSegment] = useSegments();
   const { memberships } = useAccount();
   const { communityId } = useMembership();
   const selectCommunity = useSelectCommunity();
@@ -29,7 +30,10 @@ export function useTapNavigation(): void {
       return;
     }
     if (destination.communityId === communityId) {
-      if (destination.path !== pathname) {
+      if (rootSegment !== '(member)') {
+        // From set-up or a pass link, push would mount a second member layout.
+        router.dismissTo(destination.path);
+      } else if (destination.path !== pathname) {
         router.push(destination.path);
       }
       return;

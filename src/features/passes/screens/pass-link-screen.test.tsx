@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router as appRouter } from 'expo-router';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { addGuestPass } from '../../../../dev/fake-api/passes';
@@ -6,7 +7,7 @@ import {
   createCommunity,
   createMembership,
 } from '../../../../dev/fake-api/records';
-import { renderApp } from '../../../../test/render-app';
+import { advanceTime, renderApp } from '../../../../test/render-app';
 
 it("opens Pass detail for the pass's creator", async () => {
   const api = new FakeApi();
@@ -56,4 +57,26 @@ it('opens the visitor page again on Open the pass', async () => {
   await user.press(screen.getByRole('button', { name: 'Open the pass' }));
 
   expect(services.browser.openPage).toHaveBeenCalledTimes(2);
+});
+
+it('leads a signed-out visitor back to Sign-in', async () => {
+  const { router, user } = await renderApp({
+    url: '/p/OTHERTOKEN',
+    isSignedIn: false,
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(router.getPathname()).toBe('/sign-in');
+});
+
+it('opens no second event stream when the app is already running', async () => {
+  const { api } = await renderApp();
+  const pass = addGuestPass(api.state);
+
+  act(() => appRouter.navigate(`/p/${pass.token}`));
+  await screen.findByLabelText('QR code for Maria Lopez');
+  await advanceTime(100);
+
+  expect(api.getRequests('GET /events/stream')).toHaveLength(1);
 });

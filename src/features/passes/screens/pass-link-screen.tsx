@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +50,7 @@ function PassRedirect({
   passId: string;
   communityId: string;
 }): ReactElement {
+  const router = useRouter();
   const selectCommunity = useSelectCommunity();
   const isCommunitySelected =
     useAccess().membership?.communityId === communityId;
@@ -58,11 +59,14 @@ function PassRedirect({
     selectCommunity(communityId);
   }, [communityId, selectCommunity]);
 
-  return isCommunitySelected ? (
-    <Redirect href={`/passes/${passId}`} withAnchor />
-  ) : (
-    <PassSkeleton />
-  );
+  useEffect(() => {
+    if (isCommunitySelected) {
+      // In a running app, replace would mount a second member layout and event stream.
+      router.dismissTo(`/passes/${passId}`, { withAnchor: true });
+    }
+  }, [isCommunitySelected, passId, router]);
+
+  return <PassSkeleton />;
 }
 
 /** Opens a shared link: Pass detail for its creator or a manager, the visitor page for anyone else. */

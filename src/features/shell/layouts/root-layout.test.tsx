@@ -48,6 +48,17 @@ describe('fallback screens', () => {
     expect(router.getPathname()).toBe('/');
   });
 
+  it('leads a signed-out user from an unknown link to Sign-in', async () => {
+    const { router, user } = await renderApp({
+      url: '/no/such/route',
+      isSignedIn: false,
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Go to Home' }));
+
+    expect(router.getPathname()).toBe('/sign-in');
+  });
+
   /** An invalid time makes the event screen throw while it renders. */
   async function crashEventScreen() {
     jest.spyOn(console, 'error').mockImplementation(() => undefined);

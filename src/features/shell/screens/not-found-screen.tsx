@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScreenScrollView, StackScreen } from '../../../components';
+import { useHomePath } from '../../../session';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation('shell');
   const router = useRouter();
+  const homePath = useHomePath();
 
   return (
     <StackScreen>
@@ -15,7 +17,10 @@ export function NotFoundScreen(): ReactElement {
           icon="compass-outline"
           title={t('notFound.title')}
           message={t('notFound.message')}
-          action={{ label: t('goHome'), onPress: () => router.replace('/') }}
+          action={{
+            label: t('goHome'),
+            onPress: () => router.dismissTo(homePath),
+          }}
         />
       </ScreenScrollView>
     </StackScreen>

@@ -38,3 +38,6 @@ export { FormTextField, TextField } from './text-field';
 export { showToast, ToastHost } from './toast';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { useAnnouncement } from './use-announcement';
+export { useConfirmation } from './use-confirmation';
+export { useNavigateBack } from './use-navigate-back';
+export { useSuccessEffect } from './use-success-effect';

@@ -1,12 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { getErrorMessage, useIsOffline } from '../../../api';
+import { useIsOffline } from '../../../api';
 import {
   ConfirmSheet,
   type IconName,
   IconTile,
   ListRow,
+  useConfirmation,
 } from '../../../components';
 
 interface DestructiveRowProps {
@@ -15,7 +16,6 @@ interface DestructiveRowProps {
   label: string;
   question: string;
   consequences: string;
-  /** The caller removes the row when this succeeds. */
   mutation: UseMutationResult<unknown, Error, void>;
 }
 
@@ -28,12 +28,7 @@ export function DestructiveRow({
   mutation,
 }: DestructiveRowProps): ReactElement {
   const isOffline = useIsOffline();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    mutation.reset();
-    setIsSheetVisible(true);
-  }
+  const { openSheet, sheetProps } = useConfirmation(mutation);
 
   return (
     <>
@@ -45,14 +40,10 @@ export function DestructiveRow({
         onPress={openSheet}
       />
       <ConfirmSheet
-        isVisible={isSheetVisible && !mutation.isSuccess}
+        {...sheetProps}
         title={question}
         message={consequences}
         confirmLabel={label}
-        isBusy={mutation.isPending}
-        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-        onConfirm={() => mutation.mutate()}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -4,9 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, useIsOffline } from '../../../api';
-import { Button, FormScreen, UnsavedChangesGuard } from '../../../components';
+import {
+  Button,
+  FormScreen,
+  UnsavedChangesGuard,
+  useSuccessEffect,
+} from '../../../components';
 import { useCreateGate } from '../hooks/use-gate-mutations';
-import { useSuccessEffect } from '../hooks/use-success-effect';
 import { gateFormSchema } from '../schemas';
 import type { ScreenHeader } from '../screen-header';
 import { GateFields } from './gate-fields';

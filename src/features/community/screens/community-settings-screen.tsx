@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, Section, showToast, SwitchRow } from '../../../components';
+import {
+  ListGroup,
+  Section,
+  showToast,
+  SwitchRow,
+  useSuccessEffect,
+} from '../../../components';
 import { useMembership, useRefreshAccount } from '../../../session';
 import { CommunityFields } from '../components/community-fields';
 import { DestructiveRow } from '../components/destructive-row';
@@ -15,7 +21,6 @@ import {
   useDeleteCommunity,
   useUpdateCommunity,
 } from '../hooks/use-community-mutations';
-import { useSuccessEffect } from '../hooks/use-success-effect';
 import { communitySettingsFormSchema, PASS_USES_RANGE } from '../schemas';
 
 export function CommunitySettingsScreen(): ReactElement {

@@ -2,11 +2,10 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../components';
+import { showToast, useSuccessEffect } from '../../../components';
 import { GateEditor } from '../components/gate-editor';
 import { GateLoader } from '../components/gate-loader';
 import { useDeleteGate } from '../hooks/use-gate-mutations';
-import { useSuccessEffect } from '../hooks/use-success-effect';
 
 export function GateScreen(): ReactElement | null {
   const { t } = useTranslation('community');

@@ -1,28 +1,21 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNavigateBack } from '../../../components';
 import { GateLoader } from '../components/gate-loader';
 import { PairingForm } from '../components/pairing-form';
 
 export function PairControllerScreen(): ReactElement {
   const { t } = useTranslation('community');
-  const router = useRouter();
+  const navigateBack = useNavigateBack();
   const { gateId } = useLocalSearchParams<{ gateId: string }>();
   const header = { title: t('pair.title') };
-
-  function closeScreen(): void {
-    if (router.canGoBack()) {
-      router.back();
-    } else {
-      router.replace('/settings');
-    }
-  }
 
   return (
     <GateLoader gateId={gateId} header={header}>
       {(gate) => (
-        <PairingForm header={header} gate={gate} onDone={closeScreen} />
+        <PairingForm header={header} gate={gate} onDone={navigateBack} />
       )}
     </GateLoader>
   );

@@ -1,32 +1,27 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useIsOffline } from '../../../api';
-import { Button, ConfirmSheet, Section, showToast } from '../../../components';
-import { useServices } from '../../../services';
+import { useIsOffline } from '../../../api';
+import {
+  Button,
+  ConfirmSheet,
+  Section,
+  showToast,
+  useConfirmation,
+} from '../../../components';
 import { useRegenerateResidentPass } from '../hooks/use-resident-secret';
 
 export function RegenerateSection(): ReactElement {
   const { t } = useTranslation('dashboard');
   const isOffline = useIsOffline();
-  const { haptics } = useServices();
   const regeneration = useRegenerateResidentPass();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    regeneration.reset();
-    setIsSheetVisible(true);
-  }
-
-  function reportSuccess(): void {
-    setIsSheetVisible(false);
-    haptics.play('success');
+  const { openSheet, sheetProps } = useConfirmation(regeneration, () =>
     showToast({
       tone: 'success',
       title: t('regenerate.doneTitle'),
       message: t('regenerate.doneMessage'),
-    });
-  }
+    }),
+  );
 
   return (
     <Section
@@ -41,18 +36,10 @@ export function RegenerateSection(): ReactElement {
         onPress={openSheet}
       />
       <ConfirmSheet
-        isVisible={isSheetVisible}
+        {...sheetProps}
         title={t('regenerate.confirmTitle')}
         message={t('regenerate.confirmMessage')}
         confirmLabel={t('regenerate.confirm')}
-        isBusy={regeneration.isPending}
-        error={
-          regeneration.isError ? getErrorMessage(regeneration.error) : undefined
-        }
-        onConfirm={() =>
-          regeneration.mutate(undefined, { onSuccess: reportSuccess })
-        }
-        onClose={() => setIsSheetVisible(false)}
       />
     </Section>
   );

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import {
   FormScreen,
   FormTextField,
   UnsavedChangesGuard,
+  useSuccessEffect,
 } from '../../../components';
 import { useServices } from '../../../services';
 import { useRefreshAccount } from '../../../session';
@@ -43,12 +44,7 @@ export function PassForm({
   const refreshAccount = useRefreshAccount();
   const { form, values, maxUseLimit, setLimits } = usePassForm(initialValues);
   const { errors, isDirty, isSubmitted } = form.formState;
-  const {
-    data: savedPass,
-    error: saveError,
-    isPending,
-    isSuccess,
-  } = saveMutation;
+  const { error: saveError, isPending, isSuccess } = saveMutation;
 
   // The limits can be scrolled out of view, and have no input that could take the focus.
   const hasHiddenError =
@@ -61,17 +57,10 @@ export function PassForm({
     'service_unavailable',
   );
 
-  const handleSaved = useEffectEvent((pass: GuestPass) => {
+  useSuccessEffect(saveMutation, (pass: GuestPass) => {
     haptics.play('success');
     onSaved(pass);
   });
-
-  // An effect, so that the guard below is rendered as disabled before onSaved navigates.
-  useEffect(() => {
-    if (savedPass) {
-      handleSaved(savedPass);
-    }
-  }, [savedPass]);
 
   async function handleSaveError(error: Error): Promise<void> {
     haptics.play('error');

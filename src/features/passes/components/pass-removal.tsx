@@ -1,11 +1,15 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useIsOffline } from '../../../api';
-import { Button, ConfirmSheet, showToast } from '../../../components';
-import { useServices } from '../../../services';
+import { useIsOffline } from '../../../api';
+import {
+  Button,
+  ConfirmSheet,
+  showToast,
+  useConfirmation,
+  useNavigateBack,
+} from '../../../components';
 import { useDeletePass, useRevokePass } from '../hooks/use-pass-mutations';
 import type { GuestPass } from '../pass-state';
 
@@ -24,20 +28,10 @@ function ConfirmedAction({
 }: ConfirmedActionProps): ReactElement {
   const { t } = useTranslation('passes');
   const isOffline = useIsOffline();
-  const { haptics } = useServices();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    mutation.reset();
-    setIsSheetVisible(true);
-  }
-
-  function handleSuccess(): void {
-    setIsSheetVisible(false);
-    haptics.play('success');
+  const { openSheet, sheetProps } = useConfirmation(mutation, () => {
     showToast({ tone: 'success', title: t(`${action}.done`) });
     onDone?.();
-  }
+  });
 
   return (
     <>
@@ -48,20 +42,11 @@ function ConfirmedAction({
         onPress={openSheet}
       />
       <ConfirmSheet
-        isVisible={isSheetVisible}
+        {...sheetProps}
         title={t(`${action}.title`, { guestName })}
         message={t(`${action}.message`)}
         confirmLabel={t(`${action}.action`)}
         cancelLabel={t('keepPass')}
-        isBusy={mutation.isPending}
-        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-        // Unlike the callbacks of mutate, the promise settles after a revoke has unmounted this component.
-        onConfirm={() =>
-          void mutation
-            .mutateAsync()
-            .then(handleSuccess, () => haptics.play('error'))
-        }
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );
@@ -80,23 +65,15 @@ export function RevokePassButton({ pass }: { pass: GuestPass }): ReactElement {
 }
 
 export function DeletePassButton({ pass }: { pass: GuestPass }): ReactElement {
-  const router = useRouter();
+  const navigateBack = useNavigateBack();
   const deleteMutation = useDeletePass(pass.id);
-
-  function leaveScreen(): void {
-    if (router.canGoBack()) {
-      router.back();
-    } else {
-      router.replace('/passes');
-    }
-  }
 
   return (
     <ConfirmedAction
       action="delete"
       guestName={pass.guestName}
       mutation={deleteMutation}
-      onDone={leaveScreen}
+      onDone={navigateBack}
     />
   );
 }

@@ -1,13 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import {
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-  useState,
-} from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { getErrorMessage, useIsOffline } from '../../../api';
-import { Button, ConfirmSheet, type IconName } from '../../../components';
+import { useIsOffline } from '../../../api';
+import {
+  Button,
+  ConfirmSheet,
+  type IconName,
+  useConfirmation,
+} from '../../../components';
 
 interface ConfirmedActionProps {
   label: string;
@@ -29,27 +29,10 @@ export function ConfirmedAction({
   buttonVariant,
   mutation,
   onSuccess,
-  ...sheetProps
+  ...sheetContent
 }: ConfirmedActionProps): ReactElement {
   const isOffline = useIsOffline();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function openSheet(): void {
-    mutation.reset();
-    setIsSheetVisible(true);
-  }
-
-  function confirmAction(): void {
-    // A success can unmount this component, which would skip the callbacks of mutate().
-    mutation.mutateAsync().then(
-      () => {
-        setIsSheetVisible(false);
-        onSuccess();
-      },
-      // The sheet shows mutation.error.
-      () => undefined,
-    );
-  }
+  const { openSheet, sheetProps } = useConfirmation(mutation, onSuccess);
 
   return (
     <>
@@ -61,14 +44,10 @@ export function ConfirmedAction({
         onPress={openSheet}
       />
       <ConfirmSheet
+        {...sheetContent}
         {...sheetProps}
-        isVisible={isSheetVisible}
         confirmLabel={label}
         variant={buttonVariant === 'primary' ? 'primary' : 'danger'}
-        isBusy={mutation.isPending}
-        error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-        onConfirm={confirmAction}
-        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

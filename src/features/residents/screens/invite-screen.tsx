@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import {
   FormTextField,
   showToast,
   UnsavedChangesGuard,
+  useSuccessEffect,
 } from '../../../components';
 import { RoleField } from '../components/role-field';
 import { useCreateInvite } from '../hooks/use-resident-mutations';
@@ -28,12 +29,7 @@ export function InviteScreen(): ReactElement {
   const { field: roleField } = useController({ control, name: 'role' });
   const isDuplicate = hasErrorCode(invite.error, 'duplicate_membership');
 
-  // Navigates after the render that disables UnsavedChangesGuard.
-  useEffect(() => {
-    if (invite.isSuccess) {
-      router.dismissTo('/residents?status=invited');
-    }
-  }, [invite.isSuccess, router]);
+  useSuccessEffect(invite, () => router.dismissTo('/residents?status=invited'));
 
   const sendInvite = handleSubmit((values) =>
     invite.mutate(

@@ -13,9 +13,9 @@ import {
   Section,
 } from '../../../components';
 import { useMembership } from '../../../session';
-import { ControllerStatusPill } from '../../dashboard/components/controller-status-pill';
 import { useGates } from '../hooks/use-gates';
 import { useLastSeen } from '../hooks/use-last-seen';
+import { ControllerStatusPill } from './controller-status-pill';
 
 /** In a narrower window, the status pill leaves no room for the gate's name. */
 const MIN_WIDTH_FOR_COLUMNS = 360;

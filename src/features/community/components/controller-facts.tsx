@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api';
 import { ListGroup, ListRow } from '../../../components';
-import { ControllerStatusPill } from '../../dashboard/components/controller-status-pill';
 import { useLastSeen } from '../hooks/use-last-seen';
+import { ControllerStatusPill } from './controller-status-pill';
 
 export function ControllerFacts({
   controller,

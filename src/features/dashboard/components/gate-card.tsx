@@ -14,11 +14,11 @@ import {
 } from '../../../components';
 import { useMembership } from '../../../session';
 import { minHeights, radii, spacing } from '../../../theme';
+import { ControllerStatusPill } from '../../community/components/controller-status-pill';
 import { useGates } from '../../community/hooks/use-gates';
 import { useOpenGate } from '../hooks/use-open-gate';
 import { useSelectedGate } from '../hooks/use-selected-gate';
 import { HALO_WIDTH } from './button-halo';
-import { ControllerStatusPill } from './controller-status-pill';
 import { GateAdvice } from './gate-advice';
 import { GatePicker } from './gate-picker';
 import { OPEN_BUTTON_SIZE, OpenGateButton } from './open-gate-button';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api';
 import { Icon, OptionSheet, PressableScale, Text } from '../../../components';
 import { minHeights, spacing } from '../../../theme';
-import { ControllerStatusPill } from './controller-status-pill';
+import { ControllerStatusPill } from '../../community/components/controller-status-pill';
 
 interface GatePickerProps {
   gates: Schemas['Gate'][];

@@ -19,7 +19,7 @@ interface ControllerStatusPillProps {
 export function ControllerStatusPill({
   controller,
 }: ControllerStatusPillProps): ReactElement {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation('community');
   const status = useIsOffline()
     ? 'unknown'
     : (controller?.status ?? 'unpaired');

@@ -8,6 +8,7 @@ export { ConfirmSheet } from './confirm-sheet';
 export { EmptyState } from './empty-state';
 export { Fab } from './fab';
 export { FieldError } from './field-error';
+export { createEmailSchema, textSchema } from './field-schemas';
 export { FormScreen } from './form-screen';
 export { FullScreenCode } from './full-screen-code';
 export { Icon, type IconName } from './icon';

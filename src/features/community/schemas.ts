@@ -1,19 +1,10 @@
 import { z } from 'zod';
 
+import { textSchema } from '../../components';
 import { i18n } from '../../i18n';
-
-const MAX_TEXT_LENGTH = 100;
 
 export const OPEN_SECONDS_RANGE = { min: 3, max: 60 };
 export const PASS_USES_RANGE = { min: 1, max: 50 };
-
-const textSchema = z
-  .string()
-  .trim()
-  .max(
-    MAX_TEXT_LENGTH,
-    i18n.t('community:validation.tooLong', { maxLength: MAX_TEXT_LENGTH }),
-  );
 
 function createRangeSchema(range: { min: number; max: number }): z.ZodNumber {
   const message = i18n.t('community:validation.outOfRange', range);

@@ -1,17 +1,7 @@
 import { z } from 'zod';
 
+import { createEmailSchema, textSchema } from '../../components';
 import { i18n } from '../../i18n';
-
-const MAX_EMAIL_LENGTH = 254;
-const MAX_TEXT_LENGTH = 100;
-
-const textSchema = z
-  .string()
-  .trim()
-  .max(
-    MAX_TEXT_LENGTH,
-    i18n.t('residents:form.tooLong', { maxLength: MAX_TEXT_LENGTH }),
-  );
 
 export const editFormSchema = z.object({
   unit: textSchema,
@@ -20,13 +10,10 @@ export const editFormSchema = z.object({
 
 export const inviteFormSchema = editFormSchema
   .extend({
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .min(1, i18n.t('residents:form.emailRequired'))
-      .max(MAX_EMAIL_LENGTH, i18n.t('residents:form.emailInvalid'))
-      .regex(z.regexes.email, i18n.t('residents:form.emailInvalid')),
+    email: createEmailSchema({
+      required: i18n.t('residents:form.emailRequired'),
+      invalid: i18n.t('residents:form.emailInvalid'),
+    }),
     name: textSchema,
   })
   // A manager can work for a property company and have no unit.

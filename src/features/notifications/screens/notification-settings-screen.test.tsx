@@ -14,7 +14,7 @@ const serverError = { status: 500, errorCode: 'internal_error' } as const;
 const getSwitch = (name: string) =>
   screen
     .UNSAFE_getAllByType(Switch)
-    .find(({ props }) => props['aria-label'] === name);
+    .find(({ props }) => props.accessibilityLabel === name);
 const getButton = (name: string) => screen.getByRole('button', { name });
 
 describe('preferences', () => {

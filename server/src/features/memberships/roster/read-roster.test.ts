@@ -126,6 +126,15 @@ describe.each([onePersonPerRow, directoryReport, numberedOwners])(
   },
 );
 
+it('keeps the accents of a Windows-1252 file that resembles ISO-8859-2', async () => {
+  const csv =
+    'Name,Email,Unit\nIñigo Kowalski,a@example.org,14\nIñigo Kim,b@example.org,2\n';
+
+  const { rows } = await readRoster(encode(csv, 'windows-1252'));
+
+  expect(rows[0].name).toBe('Iñigo Kowalski');
+});
+
 describe('columns', () => {
   it.each([
     'Email',

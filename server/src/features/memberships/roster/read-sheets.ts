@@ -1,4 +1,4 @@
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import { decode } from 'iconv-lite';
 import Papa from 'papaparse';
@@ -8,6 +8,8 @@ import { RosterError } from './roster-error.js';
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 
 const EMPTY_PLACEHOLDER = /^(n\/a|#n\/a|none|no e-?mail|[-–—]+)$/i;
+/** On a short file, chardet can rank another Latin encoding above the right one. */
+const SUPPORTED_ENCODING = /^(UTF-|ISO-8859-1$|windows-1252$)/;
 const ZIP_SIGNATURE = '504b0304';
 const UNSUPPORTED_SIGNATURES = new Map([
   ['d0cf11e0', 'an XLS or password-protected workbook'],
@@ -35,7 +37,10 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
 }
 
 function readCsv(file: Uint8Array): Sheet {
-  const text = decode(file, detect(file) ?? 'utf-8').replace(/\r\n?/g, '\n');
+  const encoding = analyse(file).find(({ name }) =>
+    SUPPORTED_ENCODING.test(name),
+  );
+  const text = decode(file, encoding?.name ?? 'utf-8').replace(/\r\n?/g, '\n');
   // Title and blank rows have no delimiters and would mislead Papa's choice.
   const tableLines = text.split('\n').filter((line) => /@|mail/i.test(line));
   const { delimiter } = Papa.parse(tableLines.join('\n'), { preview: 1 }).meta;

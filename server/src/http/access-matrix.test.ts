@@ -17,11 +17,17 @@ type Fixture = Awaited<ReturnType<typeof createTestCommunity>>;
 const callerFactories = {
   anonymous: () => server.anonymous,
   suspendedManager: ({ community }: Fixture) =>
-    createTestMember(server, community.id, { role: 'manager', status: 'suspended' }),
+    createTestMember(server, community.id, {
+      role: 'manager',
+      status: 'suspended',
+    }),
   resident: ({ resident }: Fixture) => resident,
   otherManager: async ({ community }: Fixture) => {
     const { manager } = await createTestCommunity(server);
-    return new TestClient(server.url, { ...manager.headers, 'X-Community-Id': community.id });
+    return new TestClient(server.url, {
+      ...manager.headers,
+      'X-Community-Id': community.id,
+    });
   },
   controller: ({ controller }: Fixture) => controller,
 };
@@ -29,7 +35,12 @@ type Caller = keyof typeof callerFactories;
 
 const callers = Object.keys(callerFactories) as Caller[];
 
-const controllerOnly = { anonymous: 401, suspendedManager: 401, resident: 401, otherManager: 401 };
+const controllerOnly = {
+  anonymous: 401,
+  suspendedManager: 401,
+  resident: 401,
+  otherManager: 401,
+};
 const userOnly = { anonymous: 401, controller: 401 };
 const memberOnly = { ...userOnly, suspendedManager: 403, otherManager: 403 };
 
@@ -53,7 +64,11 @@ const matrix = routes.flatMap((route) =>
 );
 
 /** Sends `route` with the ids of the fixture's records and returns the status. */
-async function requestStatus(client: TestClient, route: Route, fixture: Fixture) {
+async function requestStatus(
+  client: TestClient,
+  route: Route,
+  fixture: Fixture,
+) {
   const pass = await fixture.resident.createGuestPass();
   const scan = await fixture.controller.validateScan(pass.qrPayload);
   const recordIds: Record<string, string> = {
@@ -63,7 +78,10 @@ async function requestStatus(client: TestClient, route: Route, fixture: Fixture)
     membershipId: fixture.resident.membership.id,
     passId: pass.id,
   };
-  const path = route.path.replace(/:(\w+)/g, (_match, name) => recordIds[name] ?? randomUUID());
+  const path = route.path.replace(
+    /:(\w+)/g,
+    (_match, name) => recordIds[name] ?? randomUUID(),
+  );
   // These fields pass the validation that precedes a handler's own access check.
   const body = {
     qrPayload: pass.qrPayload,
@@ -98,7 +116,9 @@ describe('access matrix', () => {
       const fixture = await createTestCommunity(server);
       const client = await callerFactories[caller](fixture);
 
-      expect(await requestStatus(client, route, fixture)).not.toBeOneOf([401, 403, 500]);
+      expect(await requestStatus(client, route, fixture)).not.toBeOneOf([
+        401, 403, 500,
+      ]);
     },
   );
 
@@ -116,7 +136,9 @@ describe('access matrix', () => {
 // The matrix trusts each declared level, so these tests pin the declarations.
 describe('declared access levels', () => {
   function listOperations(access: AccessLevel) {
-    return routes.filter((route) => route.access === access).map(({ method, path }) => `${method.toUpperCase()} ${path}`);
+    return routes
+      .filter((route) => route.access === access)
+      .map(({ method, path }) => `${method.toUpperCase()} ${path}`);
   }
 
   it('makes only the intended operations public', () => {

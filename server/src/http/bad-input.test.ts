@@ -50,7 +50,7 @@ function replaceEachLeaf(value, replacement, path: string[] = []) {
   );
 }
 
-function combine(
+function createCases(
   selectedRoutes: Route[],
   listCases: (route: Route) => object[],
 ) {
@@ -78,7 +78,7 @@ describe('a JSON body', () => {
   );
 
   it.each(
-    combine(jsonRoutes, () => [
+    createCases(jsonRoutes, () => [
       { text: '{"name":' },
       { text: 'null' },
       { text: '[]' },
@@ -105,7 +105,7 @@ describe('a JSON body', () => {
     ['is an object', { nested: true }],
   ])('with a field that %s', (_description, value) => {
     // Any text that a reader decodes is a scan, which is denied as unknown.
-    const cases = combine(jsonRoutes, ({ operationId }) =>
+    const cases = createCases(jsonRoutes, ({ operationId }) =>
       replaceEachLeaf(validBodies[operationId], value),
     ).filter(({ field }) => !(field === 'qrPayload' && value === 'a\0b'));
 
@@ -141,7 +141,9 @@ describe('a binary body', () => {
     },
   );
 
-  it.each(combine(binaryRoutes, () => [{ byteCount: 0 }, { byteCount: 100 }]))(
+  it.each(
+    createCases(binaryRoutes, () => [{ byteCount: 0 }, { byteCount: 100 }]),
+  )(
     'of $operationId gets 400 for $byteCount NUL bytes',
     async ({ route, byteCount }) => {
       const response = await createRequest(route)
@@ -157,7 +159,7 @@ describe('a path', () => {
   const pathRoutes = routes.filter((route) => route.params);
 
   it.each(
-    combine(pathRoutes, () => [
+    createCases(pathRoutes, () => [
       { pathId: '42' },
       { pathId: '%00' },
       { pathId: '%E0%A4%A' },
@@ -199,7 +201,7 @@ describe('a query', () => {
   const queryRoutes = routes.filter((route) => route.query);
 
   it.each(
-    combine(queryRoutes, ({ query }) =>
+    createCases(queryRoutes, ({ query }) =>
       Object.keys(query.shape).flatMap((name) => [
         { text: `${name}=a%00b` },
         { text: `${name}=a&${name}=b` },
@@ -210,7 +212,7 @@ describe('a query', () => {
   });
 
   it.each(
-    combine(
+    createCases(
       queryRoutes.filter(({ query }) => 'cursor' in query.shape),
       () => [
         { sortKey: null },

@@ -61,6 +61,8 @@ export const memberships = pgTable(
     email: text().notNull(),
     /** The name that the manager entered on the invite. */
     invitedName: text(),
+    /** The user's name, else invitedName, else email, in lower case. Triggers maintain it. */
+    sortName: text().notNull().default(''),
     invitedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     unit: text().notNull(),
     role: membershipRole().notNull(),
@@ -72,7 +74,23 @@ export const memberships = pgTable(
     uniqueIndex('memberships_current_email_unique')
       .on(table.communityId, table.email)
       .where(sql`${table.status} <> 'removed'`),
-    index('memberships_community_index').on(table.communityId, table.status),
+    index('memberships_community_index').on(
+      table.communityId,
+      table.sortName,
+      table.id,
+    ),
+    index('memberships_status_index').on(
+      table.communityId,
+      table.status,
+      table.sortName,
+      table.id,
+    ),
+    index('memberships_search_index').using(
+      'gin',
+      table.sortName.op('gin_trgm_ops'),
+      table.email.op('gin_trgm_ops'),
+      table.unit.op('gin_trgm_ops'),
+    ),
     index('memberships_manager_index')
       .on(table.communityId)
       .where(sql`${table.role} = 'manager' and ${table.status} = 'active'`),

@@ -98,7 +98,10 @@ describe('POST /gates/:gateId/open', () => {
   );
 
   it.each([
-    ['a gate of another community', async () => (await createOpenFixture()).gate.id],
+    [
+      'a gate of another community',
+      async () => (await createOpenFixture()).gate.id,
+    ],
     ['an unknown gate', async () => randomUUID()],
   ])('answers 404 for %s', async (_description, getGateId) => {
     const { resident } = await createOpenFixture();

@@ -17,16 +17,14 @@ const MAX_OTHER_UNIT_RESIDENTS = 20;
 
 export type Resident = ResponseOf<typeof residentSchema>;
 
-export const residentName = sql<
+const residentName = sql<
   string | null
 >`coalesce(${users.name}, ${memberships.invitedName})`;
-export const residentSortName = sql<string>`lower(coalesce(${residentName}, ${memberships.email}))`;
 
 interface ResidentRow {
   membership: Membership;
   name: string | null;
   phone: string | null;
-  sortName: string;
 }
 
 /** Returns the matching memberships in the order of their names. */
@@ -40,12 +38,11 @@ export function selectResidentRows(
       membership: memberships,
       name: residentName,
       phone: users.phone,
-      sortName: residentSortName,
     })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
     .where(condition)
-    .orderBy(residentSortName, memberships.id)
+    .orderBy(memberships.sortName, memberships.id)
     .limit(limit);
 }
 

@@ -14,6 +14,18 @@ function getNames(residents: { name: string }[]) {
 }
 
 describe('GET /residents', () => {
+  it('sorts a member by the name that they change to', async () => {
+    const { manager, resident } = await createTestCommunity(server);
+    await resident.patch('/me', { name: 'Zoe Kim' }).expect(200);
+
+    const { body } = await manager.get('/residents');
+
+    expect(body.items).toMatchObject([
+      { name: 'Priya Nair' },
+      { name: 'Zoe Kim' },
+    ]);
+  });
+
   it('sorts by name, ignoring letter case', async () => {
     const { manager } = await createTestCommunity(server);
     await createTestInvite(manager, { name: 'eva Diaz' });

@@ -1,13 +1,11 @@
 import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { getOnlyRow } from '../../db/rows.js';
-import { memberships, users, type Membership } from '../../db/schema/index.js';
+import { memberships, type Membership } from '../../db/schema/index.js';
 import { containsText } from '../../db/search.js';
 import type { Context } from '../../dependencies.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import {
-  residentName,
-  residentSortName,
   selectResidentRows,
   toResident,
   type Resident,
@@ -37,7 +35,7 @@ export async function listResidents(
   );
   const rows = await selectResidentRows(db, condition, limit + 1);
   const page = createPage(rows, limit, (row) => [
-    row.sortName,
+    row.membership.sortName,
     row.membership.id,
   ]);
   const now = clock.getNow();
@@ -57,7 +55,6 @@ export async function countResidents(
       expiredInviteCount: countWhere(matchesExpiredInvite(clock.getNow())),
     })
     .from(memberships)
-    .leftJoin(users, eq(users.id, memberships.userId))
     .where(
       and(
         eq(memberships.communityId, manager.communityId),
@@ -74,7 +71,7 @@ function countWhere(condition: SQL | undefined): SQL<number> {
 function matchesSearch(search: string | undefined): SQL | undefined {
   if (!search) return undefined;
   return or(
-    containsText(residentName, search),
+    containsText(memberships.sortName, search),
     containsText(memberships.email, search),
     // The app displays "Unit 14", so a manager may type the word too.
     containsText(memberships.unit, search.replace(/^unit +/i, '')),
@@ -84,5 +81,5 @@ function matchesSearch(search: string | undefined): SQL | undefined {
 function isAfterCursor(cursor: string | undefined): SQL | undefined {
   if (cursor === undefined) return undefined;
   const [sortName, id] = decodeCursor(sortKeySchema, cursor);
-  return sql`(${residentSortName}, ${memberships.id}) > (${sortName}, ${id})`;
+  return sql`(${memberships.sortName}, ${memberships.id}) > (${sortName}, ${id})`;
 }

@@ -13,6 +13,10 @@ CREATE TABLE "authorization_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "former_members" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -56,6 +60,7 @@ CREATE TABLE "memberships" (
 	"user_id" uuid,
 	"email" text NOT NULL,
 	"invited_name" text,
+	"sort_name" text DEFAULT '' NOT NULL,
 	"invited_by" uuid,
 	"unit" text NOT NULL,
 	"role" "membership_role" NOT NULL,
@@ -131,7 +136,8 @@ CREATE TABLE "open_commands" (
 	"membership_id" uuid NOT NULL,
 	"state" "open_command_state" DEFAULT 'pending' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"ack_at" timestamp (3) with time zone
+	"ack_at" timestamp (3) with time zone,
+	"acknowledgement_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "guest_passes" (
@@ -194,6 +200,7 @@ CREATE TABLE "push_throttles" (
 );
 --> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,7 +226,9 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOR
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_email_unique" ON "memberships" USING btree ("community_id","email") WHERE "memberships"."status" <> 'removed';--> statement-breakpoint
-CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","status");--> statement-breakpoint
+CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "memberships_status_index" ON "memberships" USING btree ("community_id","status","sort_name","id");--> statement-breakpoint
+CREATE INDEX "memberships_search_index" ON "memberships" USING gin ("sort_name" gin_trgm_ops,"email" gin_trgm_ops,"unit" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "memberships_manager_index" ON "memberships" USING btree ("community_id") WHERE "memberships"."role" = 'manager' and "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_email_index" ON "memberships" USING btree ("email");--> statement-breakpoint
@@ -236,6 +245,7 @@ CREATE INDEX "open_commands_pending_index" ON "open_commands" USING btree ("crea
 CREATE INDEX "guest_passes_membership_index" ON "guest_passes" USING btree ("membership_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "guest_passes_community_index" ON "guest_passes" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "guest_passes_status_index" ON "guest_passes" USING btree ("community_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "guest_passes_guest_name_index" ON "guest_passes" USING gin ("guest_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "guest_passes_creator_index" ON "guest_passes" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "guest_passes_expiry_index" ON "guest_passes" USING btree ("expires_at") WHERE "guest_passes"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint

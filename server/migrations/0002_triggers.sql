@@ -29,3 +29,23 @@ FOR EACH ROW EXECUTE FUNCTION publish_row_id('controller_changed');
 --> statement-breakpoint
 CREATE TRIGGER open_commands_publish AFTER UPDATE OF state ON open_commands
 FOR EACH ROW EXECUTE FUNCTION publish_row_id('command_settled');
+
+--> statement-breakpoint
+-- An index cannot span two tables, so memberships.sort_name copies users.name.
+CREATE FUNCTION set_membership_sort_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.sort_name := lower(coalesce((SELECT name FROM users WHERE id = NEW.user_id), NEW.invited_name, NEW.email));
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER memberships_set_sort_name BEFORE INSERT OR UPDATE ON memberships
+FOR EACH ROW EXECUTE FUNCTION set_membership_sort_name();
+--> statement-breakpoint
+CREATE FUNCTION refresh_membership_sort_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE memberships SET sort_name = DEFAULT WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER users_refresh_sort_names AFTER UPDATE OF name ON users
+FOR EACH ROW EXECUTE FUNCTION refresh_membership_sort_names();

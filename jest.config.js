@@ -20,5 +20,7 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file transforms and loads every route.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  // A worker retains each test file's modules, so it is restarted at this size.
+  workerIdleMemoryLimit: '1500MB',
 };

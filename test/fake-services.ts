@@ -72,6 +72,7 @@ function createFakeNotifications() {
       return permission;
     }),
     getDeviceToken: jest.fn(async () => FAKE_DEVICE_TOKEN),
+    dismissAll: jest.fn(async () => {}),
     addDeviceTokenListener: deviceTokens.addListener,
     addTapListener(listener: (data: NotificationData) => void) {
       if (launchTap !== null) {
@@ -100,6 +101,7 @@ function createFakeSharing() {
   const sharedFiles: { name: string; mimeType: string; text: string }[] = [];
   return {
     sharedFiles,
+    deleteSharedFiles: jest.fn(),
     captureView: jest.fn<SharingService['captureView']>(
       async () => FAKE_IMAGE_URI,
     ),

@@ -91,6 +91,8 @@ export function createNotifications(apiUrl: string): NotificationService {
       return Promise.resolve(deviceToken);
     },
     addDeviceTokenListener: () => () => undefined,
+    // A banner disappears by itself, and the preview has no tray.
+    dismissAll: () => Promise.resolve(),
     addTapListener(listener) {
       tapListeners.add(listener);
       return () => void tapListeners.delete(listener);

@@ -29,4 +29,7 @@ export const sharing: SharingService = {
     createElement('a', { href: url, download: name }).click();
     URL.revokeObjectURL(url);
   },
+
+  // The browser keeps no copy of a shared file.
+  deleteSharedFiles: () => undefined,
 };

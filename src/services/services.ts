@@ -32,6 +32,8 @@ export interface NotificationService {
   addDeviceTokenListener: (listener: (deviceToken: string) => void) => Cleanup;
   /** Reports each tap once, including the tap that launched the app. */
   addTapListener: (listener: (data: NotificationData) => void) => Cleanup;
+  /** Removes this app's delivered notifications from the system tray. */
+  dismissAll: () => Promise<void>;
 }
 
 export interface StreamedFile {
@@ -51,6 +53,8 @@ export interface SharingService {
   shareImage: (imageUri: string) => Promise<void>;
   /** Rejects without sharing when `file.content` fails before its end. */
   shareFile: (file: StreamedFile) => Promise<void>;
+  /** A shared file outlives its sheet, since the receiving app reads it later. */
+  deleteSharedFiles: () => void;
 }
 
 export interface ClipboardService {

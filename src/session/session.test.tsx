@@ -60,6 +60,18 @@ describe('a 401 response', () => {
     expect([...services.secureStorage.items.keys()]).toEqual([]);
   });
 
+  it('deletes the shared files', async () => {
+    const { services } = await receiveUnauthorized();
+
+    expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  it('dismisses the delivered notifications', async () => {
+    const { services } = await receiveUnauthorized();
+
+    expect(services.notifications.dismissAll).toHaveBeenCalled();
+  });
+
   it('deletes the persisted cache', async () => {
     await receiveUnauthorized();
 

@@ -98,7 +98,14 @@ export class Session {
       ...cachedMemberships.map((membership) =>
         this.clearMembershipData(membership),
       ),
+      this.clearSystemCopies(),
     ]).catch(this.services.reportError);
+  }
+
+  /** Shared files and delivered notifications contain pass codes and guest names. */
+  private async clearSystemCopies(): Promise<void> {
+    this.services.sharing.deleteSharedFiles();
+    await this.services.notifications.dismissAll();
   }
 
   /** Unlike `refreshAccount`, this tries while offline too, and rejects on failure. */

@@ -3,6 +3,7 @@ import {
   addPushTokenListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -77,6 +78,8 @@ export function createNotifications(): NotificationService {
       );
       return () => subscription.remove();
     },
+
+    dismissAll: dismissAllNotificationsAsync,
 
     addTapListener(listener) {
       function handleResponse(response: NotificationResponse | null): void {

@@ -15,9 +15,20 @@ jest.mock('react-native-view-shot', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
+  Directory: class {
     constructor(...segments) {
       this.uri = segments.join('/');
+    }
+    create() {}
+    delete() {
+      [...mockFiles.keys()]
+        .filter((uri) => uri.startsWith(`${this.uri}/`))
+        .forEach((uri) => mockFiles.delete(uri));
+    }
+  },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
     }
     create() {
       mockFiles.set(this.uri, '');
@@ -58,7 +69,7 @@ it.each(['/tmp/capture.png', 'file:///tmp/capture.png'])(
     const imageUri = await sharing.captureView({});
 
     expect([imageUri, mockFiles.get(imageUri)]).toEqual([
-      'file:///cache/guest-pass.png',
+      'file:///cache/shared/guest-pass.png',
       'pixels',
     ]);
     expect(releaseCapture).toHaveBeenCalledWith(capture);
@@ -94,5 +105,13 @@ it('neither shares nor keeps an incomplete file', async () => {
 
   await expect(result).rejects.toThrow('connection lost');
   expect(shareAsync).not.toHaveBeenCalled();
+  expect(mockFiles.size).toBe(0);
+});
+
+it('deletes a file that was shared earlier', async () => {
+  await shareCsv((controller) => controller.close());
+
+  sharing.deleteSharedFiles();
+
   expect(mockFiles.size).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Share from 'react-native-share';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
@@ -13,13 +13,19 @@ function toFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('file://') ? pathOrUri : `file://${pathOrUri}`;
 }
 
+function createShareDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'shared');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
 export const sharing: SharingService = {
   async captureView(view) {
     const capture = await captureRef(view, { format: 'png' });
     try {
       // On Android the capture can be in the external cache, which the
       // content provider of react-native-share does not cover.
-      const image = new File(Paths.cache, IMAGE_FILE_NAME);
+      const image = new File(createShareDirectory(), IMAGE_FILE_NAME);
       await new File(toFileUri(capture)).copy(image, { overwrite: true });
       return image.uri;
     } finally {
@@ -40,7 +46,7 @@ export const sharing: SharingService = {
   shareImage: (imageUri) => shareAsync(imageUri, { mimeType: IMAGE_MIME_TYPE }),
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
+    const file = new File(createShareDirectory(), name);
     file.create({ overwrite: true });
     try {
       await content.pipeTo(file.writableStream());
@@ -50,4 +56,6 @@ export const sharing: SharingService = {
     }
     await shareAsync(file.uri, { mimeType });
   },
+
+  deleteSharedFiles: () => createShareDirectory().delete(),
 };

@@ -24,7 +24,7 @@ async function terminateListenConnection(databaseUrl: string): Promise<void> {
   await client.end();
 }
 
-test('acceptance check 3: an open closes the relay and appears in Activity for the resident and the manager', async ({
+test('an open closes the relay and appears in Activity for the resident and the manager', async ({
   page,
   signIn,
   openPage,

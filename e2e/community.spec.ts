@@ -2,7 +2,7 @@ import { expect, getData, getPairingCode, test } from './harness/index.js';
 
 const ONLINE_TIMEOUT_MS = 10_000;
 
-test('acceptance check 1: a new manager sets up a community and pairs its controller', async ({
+test('a new manager sets up a community and pairs its controller', async ({
   page,
   signIn,
   startController,

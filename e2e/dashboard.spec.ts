@@ -50,7 +50,7 @@ test.describe('Open gate', () => {
     expect(controller.relayClosureCount).toBe(1);
   });
 
-  test('acceptance check 4: a disconnected controller shows "Gate controller offline" and opens nothing', async ({
+  test('a disconnected controller shows "Gate controller offline" and opens nothing', async ({
     page,
     signIn,
     manager,
@@ -125,7 +125,7 @@ test.describe('personal code', () => {
     expect((await controller.scanCode(qrPayload)).result).toBe('opened');
   });
 
-  test('acceptance check 9: a code captured 2 minutes earlier is denied', async ({
+  test('a code captured 2 minutes earlier is denied', async ({
     page,
     server,
     signIn,

@@ -23,7 +23,7 @@ function getBanner(page: Page, title: string): Locator {
   return page.getByRole('button', { name: `Notification: ${title}` });
 }
 
-test('acceptance check 8: a guest scan sends a push that names the guest', async ({
+test('a guest scan sends a push that names the guest', async ({
   page,
   signIn,
   resident,

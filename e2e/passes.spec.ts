@@ -39,7 +39,7 @@ async function submitPassForm(page: Page): Promise<string> {
   return decodeQrCode(page.getByRole('img', { name: /^QR code for/ }));
 }
 
-test('acceptance check 5: a pass with a limit of 2 opens twice and is then exhausted', async ({
+test('a pass with a limit of 2 opens twice and is then exhausted', async ({
   page,
   signIn,
   resident,
@@ -69,7 +69,7 @@ test('acceptance check 5: a pass with a limit of 2 opens twice and is then exhau
   ).toBeVisible();
 });
 
-test('acceptance check 6: a pass that expires in 2 minutes is denied after its expiry', async ({
+test('a pass that expires in 2 minutes is denied after its expiry', async ({
   page,
   signIn,
   resident,
@@ -90,7 +90,7 @@ test('acceptance check 6: a pass that expires in 2 minutes is denied after its e
   expect(controller.relayClosureCount).toBe(0);
 });
 
-test("acceptance check 7: a resident's pass is denied after a manager revokes it", async ({
+test("a resident's pass is denied after a manager revokes it", async ({
   page,
   signIn,
   manager,
@@ -116,7 +116,7 @@ test("acceptance check 7: a resident's pass is denied after a manager revokes it
   expect(controller.relayClosureCount).toBe(0);
 });
 
-test('acceptance check 12: an empty name and an expiry before the start show inline errors and save nothing', async ({
+test('an empty name and an expiry before the start show inline errors and save nothing', async ({
   page,
   signIn,
   resident,

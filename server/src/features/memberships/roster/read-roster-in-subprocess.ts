@@ -10,6 +10,8 @@ import type { SubprocessResult } from './subprocess-main.js';
 
 const READ_TIMEOUT_MS = 12_000;
 const HEAP_LIMIT_MB = 384;
+/** V8's default young generation would be a third of the subprocess's memory. */
+const SEMI_SPACE_MB = 1;
 
 // The extension is .ts in the source tree and .js in the build output.
 const entryPath = fileURLToPath(
@@ -36,7 +38,12 @@ export async function readRosterInSubprocess(
 async function runSubprocess(file: Uint8Array): Promise<SubprocessResult> {
   const subprocess = spawn(
     process.execPath,
-    [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`, entryPath],
+    [
+      ...process.execArgv,
+      `--max-old-space-size=${HEAP_LIMIT_MB}`,
+      `--max-semi-space-size=${SEMI_SPACE_MB}`,
+      entryPath,
+    ],
     { timeout: READ_TIMEOUT_MS },
   );
   const [output, errorOutput] = await Promise.all([

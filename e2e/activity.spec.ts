@@ -24,6 +24,21 @@ async function terminateListenConnection(databaseUrl: string): Promise<void> {
   await client.end();
 }
 
+/** FlashList recycles rows, so their DOM order differs from their drawn order. */
+function listRowTextsByPosition(
+  page: Page,
+  text: string,
+): Promise<(string | null)[]> {
+  return getRow(page, text).evaluateAll((rows) =>
+    rows
+      .sort(
+        (left, right) =>
+          left.getBoundingClientRect().top - right.getBoundingClientRect().top,
+      )
+      .map((row) => row.textContent),
+  );
+}
+
 test('an open closes the relay and appears in Activity for the resident and the manager', async ({
   page,
   signIn,
@@ -110,6 +125,12 @@ test('the list misses no event while the LISTEN connection is cut and restored',
 
   await expect(getRow(page, 'Luis entered')).toBeVisible();
   await expect(getRow(page, 'entered')).toHaveCount(2);
+  await expect
+    .poll(() => listRowTextsByPosition(page, 'entered'))
+    .toEqual([
+      expect.stringContaining('Luis'),
+      expect.stringContaining('Maria'),
+    ]);
 });
 
 test('an event that happened while the phone was offline appears when it returns', async ({

@@ -10,6 +10,12 @@ export const dateInputSchema = timestampSchema
   .transform((text) => new Date(text))
   .pipe(z.date().min(new Date(0)).max(new Date('9999-01-01T00:00:00Z')));
 
+/** Makes a create request safe to retry. */
+export const clientChosenIdSchema = z
+  .uuid()
+  .optional()
+  .describe('Chosen by the client. A repeated id returns the existing record.');
+
 export const emailSchema = z
   .string()
   .trim()

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { DAY_MS } from '../../clock.js';
-import { getOnlyRow } from '../../db/rows.js';
 import {
   communities,
   memberships,
@@ -8,7 +9,12 @@ import {
   type User,
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
+import { ApiError } from '../../http/api-error.js';
+import {
+  consumeRateLimit,
+  refundRateLimit,
+  type RateLimit,
+} from '../../http/rate-limit.js';
 import type { createCommunitySchema } from './schemas.js';
 
 const CREATION_LIMIT: RateLimit = {
@@ -17,22 +23,43 @@ const CREATION_LIMIT: RateLimit = {
   windowMs: DAY_MS,
 };
 
+type CommunityInput = z.output<typeof createCommunitySchema>;
+
 export async function createCommunity(
+  context: Context,
+  user: User,
+  { id = randomUUID(), ...fields }: CommunityInput,
+): Promise<Community> {
+  const { db } = context;
+  const isNewId = (await db.$count(communities, eq(communities.id, id))) === 0;
+  if (isNewId) {
+    await consumeRateLimit(db, CREATION_LIMIT, user.id);
+    const isInserted = await insertCommunity(context, user, id, fields);
+    if (!isInserted) {
+      await refundRateLimit(db, CREATION_LIMIT, user.id);
+    }
+  }
+  return getManagedCommunity(context, user, id);
+}
+
+/** Makes `user` the manager. Returns false when a concurrent request inserted `id` first. */
+function insertCommunity(
   { db, clock }: Context,
   user: User,
-  { name, timezone, unit = '' }: z.output<typeof createCommunitySchema>,
-): Promise<Community> {
-  await consumeRateLimit(db, CREATION_LIMIT, user.id);
+  id: string,
+  { name, timezone, unit = '' }: Omit<CommunityInput, 'id'>,
+): Promise<boolean> {
   const now = clock.getNow();
   return db.transaction(async (transaction) => {
-    const community = getOnlyRow(
-      await transaction
-        .insert(communities)
-        .values({ name, timezone, createdAt: now })
-        .returning(),
-    );
+    const inserted = await transaction
+      .insert(communities)
+      .values({ id, name, timezone, createdAt: now })
+      .onConflictDoNothing({ target: communities.id });
+    if (inserted.rowCount === 0) {
+      return false;
+    }
     await transaction.insert(memberships).values({
-      communityId: community.id,
+      communityId: id,
       userId: user.id,
       email: user.email,
       unit,
@@ -41,6 +68,32 @@ export async function createCommunity(
       invitedAt: now,
       joinedAt: now,
     });
-    return community;
+    return true;
   });
+}
+
+async function getManagedCommunity(
+  { db }: Context,
+  user: User,
+  id: string,
+): Promise<Community> {
+  const [row] = await db
+    .select({ community: communities })
+    .from(communities)
+    .innerJoin(memberships, eq(memberships.communityId, communities.id))
+    .where(
+      and(
+        eq(communities.id, id),
+        eq(memberships.userId, user.id),
+        eq(memberships.role, 'manager'),
+        eq(memberships.status, 'active'),
+      ),
+    );
+  if (!row) {
+    throw new ApiError(
+      'community_id_conflict',
+      `id (${id}) belongs to a community that the caller does not manage`,
+    );
+  }
+  return row.community;
 }

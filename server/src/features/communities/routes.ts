@@ -17,7 +17,7 @@ export function addCommunityRoutes(router: ApiRouter): void {
     body: createCommunitySchema,
     response: communitySchema,
     status: 201,
-    errorCodes: ['rate_limited'],
+    errorCodes: ['community_id_conflict', 'rate_limited'],
     handler: ({ context, user, body }) => createCommunity(context, user, body),
   });
 

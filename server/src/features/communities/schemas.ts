@@ -1,6 +1,11 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { nameSchema, timestampSchema, unitSchema } from '../../http/schemas.js';
+import {
+  clientChosenIdSchema,
+  nameSchema,
+  timestampSchema,
+  unitSchema,
+} from '../../http/schemas.js';
 import { MAX_PASS_HOURS, MAX_PASS_USES } from '../passes/pass-rules.js';
 
 const settingsSchema = z.object({
@@ -23,6 +28,9 @@ export const communitySchema = settingsSchema
 
 export const createCommunitySchema = settingsSchema
   .pick({ name: true, timezone: true })
-  .extend({ unit: unitSchema.optional().describe("The caller's own unit.") });
+  .extend({
+    id: clientChosenIdSchema,
+    unit: unitSchema.optional().describe("The caller's own unit."),
+  });
 
 export const updateCommunitySchema = settingsSchema.partial();

@@ -1,10 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { sendNotification } from '../../db/notifications.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { controllers, gates } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../http/api-error.js';
+import { lockCommunity } from '../memberships/last-manager.js';
 import { getGate, isCommunityGate, type GateResponse } from './list-gates.js';
 import type { createGateSchema, updateGateSchema } from './schemas.js';
 
@@ -14,25 +15,42 @@ const MAX_GATES_PER_COMMUNITY = 50;
 export async function createGate(
   context: Context,
   communityId: string,
-  input: z.output<typeof createGateSchema>,
+  { id = randomUUID(), ...fields }: z.output<typeof createGateSchema>,
 ): Promise<GateResponse> {
-  const { db, clock } = context;
-  if (
-    (await db.$count(gates, isCommunityGate(communityId))) >=
-    MAX_GATES_PER_COMMUNITY
-  ) {
-    throw new ApiError(
-      'gate_limit_reached',
-      `a community has at most ${MAX_GATES_PER_COMMUNITY} gates`,
+  await context.db.transaction(async (transaction) => {
+    await lockCommunity(transaction, communityId);
+    const isRetry =
+      (await transaction.$count(
+        gates,
+        and(eq(gates.communityId, communityId), eq(gates.id, id)),
+      )) > 0;
+    if (isRetry) {
+      return;
+    }
+
+    const gateCount = await transaction.$count(
+      gates,
+      isCommunityGate(communityId),
     );
-  }
-  const gate = getOnlyRow(
-    await db
+    if (gateCount >= MAX_GATES_PER_COMMUNITY) {
+      throw new ApiError(
+        'gate_limit_reached',
+        `a community has at most ${MAX_GATES_PER_COMMUNITY} gates`,
+      );
+    }
+
+    const inserted = await transaction
       .insert(gates)
-      .values({ ...input, communityId, createdAt: clock.getNow() })
-      .returning(),
-  );
-  return getGate(context, communityId, gate.id);
+      .values({ ...fields, id, communityId, createdAt: context.clock.getNow() })
+      .onConflictDoNothing({ target: gates.id });
+    if (inserted.rowCount === 0) {
+      throw new ApiError(
+        'gate_id_conflict',
+        `id (${id}) belongs to another community's gate`,
+      );
+    }
+  });
+  return getGate(context, communityId, id);
 }
 
 export async function updateGate(

@@ -52,7 +52,7 @@ export function addGateRoutes(router: ApiRouter): void {
     body: createGateSchema,
     response: gateSchema,
     status: 201,
-    errorCodes: ['gate_limit_reached'],
+    errorCodes: ['gate_id_conflict', 'gate_limit_reached'],
     handler: ({ context, membership, body }) =>
       createGate(context, membership.communityId, body),
   });

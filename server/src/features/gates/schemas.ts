@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { openCommandState } from '../../db/schema/index.js';
 import {
+  clientChosenIdSchema,
   dateInputSchema,
   nameSchema,
   timestampSchema,
@@ -28,12 +29,16 @@ export const gateSchema = z
 
 export const gateParamsSchema = z.object({ gateId: z.uuid() });
 
-export const createGateSchema = z.object({
+const gateFieldsSchema = z.object({
   name: nameSchema,
   openSeconds: openSecondsSchema.optional(),
 });
 
-export const updateGateSchema = createGateSchema.partial();
+export const createGateSchema = gateFieldsSchema.extend({
+  id: clientChosenIdSchema,
+});
+
+export const updateGateSchema = gateFieldsSchema.partial();
 
 export const openGateSchema = z.object({
   requestedAt: dateInputSchema

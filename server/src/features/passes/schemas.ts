@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { passStatus } from '../../db/schema/index.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
+  clientChosenIdSchema,
   createRepeatableSchema,
   createTextSchema,
   dateInputSchema,
@@ -71,10 +72,7 @@ const passFieldsSchema = z.object({
 });
 
 export const createPassSchema = passFieldsSchema.extend({
-  id: z
-    .uuid()
-    .optional()
-    .describe('Chosen by the client. A repeated id returns the existing pass.'),
+  id: clientChosenIdSchema,
 });
 
 export const updatePassSchema = passFieldsSchema.partial();

@@ -12,6 +12,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () =>
+  jest.requireMock('react-native-reanimated/mock'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -28,10 +31,12 @@ Object.assign(globalThis, { ReadableStream, WritableStream });
 // Hermes lacks these members of Intl, so code that uses one must fail here too.
 for (const memberName of [
   'DisplayNames',
+  'DurationFormat',
   'ListFormat',
   'Locale',
   'PluralRules',
   'RelativeTimeFormat',
+  'Segmenter',
   'supportedValuesOf',
 ]) {
   Reflect.deleteProperty(Intl, memberName);

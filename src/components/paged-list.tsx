@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '../api';
 import { spacing, useTheme } from '../theme';
 import { Banner } from './banner';
-import { QueryFallback, type QueryState } from './query-fallback';
 import { FAB_CLEARANCE } from './fab';
 import { ListGroupItem } from './list-group';
+import { QueryFallback, type QueryState } from './query-fallback';
 import { ScreenScrollView } from './screen';
 import { SectionLabel } from './section';
 import { useRefreshControl } from './use-refresh-control';
@@ -22,7 +22,7 @@ interface PagedQueryState extends QueryState {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
+  fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 interface PagedListProps<Item> {
@@ -38,12 +38,35 @@ interface PagedListProps<Item> {
   hasFab?: boolean;
 }
 
+interface Row<Item> {
+  item: Item;
+  sectionTitle: string;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function createRows<Item>(
+  items: readonly Item[],
+  getSectionTitle: PagedListProps<Item>['getSectionTitle'],
+): Row<Item>[] {
+  const rows = items.map((item) => ({
+    item,
+    sectionTitle: getSectionTitle?.(item) ?? '',
+  }));
+  return rows.map(({ item, sectionTitle }, index) => ({
+    item,
+    sectionTitle,
+    isFirst: sectionTitle !== rows[index - 1]?.sectionTitle,
+    isLast: sectionTitle !== rows[index + 1]?.sectionTitle,
+  }));
+}
+
 /** A list with its skeleton, error and empty states, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>({
   query,
   items,
   renderItem,
-  getSectionTitle = () => '',
+  getSectionTitle,
   header,
   emptyState,
   hasFab = false,
@@ -53,6 +76,10 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const refreshControl = useRefreshControl(query.refetch);
+  const rows = useMemo(
+    () => createRows(items, getSectionTitle),
+    [items, getSectionTitle],
+  );
 
   if (items.length === 0) {
     const hasData = !query.isPending && !query.isLoadingError;
@@ -64,24 +91,22 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  const sectionTitles = items.map((item) => getSectionTitle(item));
-  const rows = items.map((item, index) => ({
-    item,
-    sectionTitle: sectionTitles[index],
-    isFirst: sectionTitles[index] !== sectionTitles[index - 1],
-    isLast: sectionTitles[index] !== sectionTitles[index + 1],
-  }));
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) {
+      return;
     }
+    // During a refetch, the first call only waits for it and loads no page.
+    if (query.isFetching) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
     <FlashList
       data={rows}
       keyExtractor={(row) => row.item.id}
+      getItemType={(row) => (row.isFirst ? 'sectionStart' : 'row')}
       renderItem={({ item: row }) => (
         <View style={row.isLast && styles.sectionEnd}>
           {row.isFirst && row.sectionTitle ? (
@@ -121,12 +146,12 @@ export function PagedList<Item extends { id: string }>({
           {query.isFetchNextPageError && !query.isFetchingNextPage && (
             <Banner
               message={t('loadMoreFailed')}
-              action={{ label: t('retry'), onPress: loadNextPage }}
+              action={{ label: t('retry'), onPress: () => void loadNextPage() }}
             />
           )}
         </>
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // With the default, a row inserted at the top appears above the viewport.

@@ -11,9 +11,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'NativeDateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-jest.mock('react-native-reanimated', () =>
-  jest.requireMock('react-native-reanimated/mock'),
-);
 
 const MONDAY = new Date('2027-01-11T17:00:00Z');
 const TUESDAY = new Date('2027-01-12T17:00:00Z');

@@ -32,7 +32,8 @@ export function Chip({
   return (
     <PressableScale
       aria-label={accessibilityLabel}
-      aria-selected={isSelected}
+      // ARIA does not allow aria-selected on a button.
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       isDimmed={isDisabled}
       onPress={() => onPress()}

@@ -18,7 +18,7 @@ interface ConfirmSheetProps {
   /** The sheet cannot be closed while the action runs. */
   isBusy?: boolean;
   isConfirmDisabled?: boolean;
-  /** Why the action failed. A toast would be hidden behind the sheet. */
+  /** Why the action failed. */
   error?: string;
   onConfirm: () => void;
   onClose: () => void;

@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../services';
 import { createThemedStyles, spacing } from '../theme';
 import { Button } from './button';
+import { Modal } from './modal';
 import { OfflineBanner } from './offline-banner';
 import { QrCode } from './qr-code';
 import { Text } from './text';
-import { useCloseOnBlur } from './use-close-on-blur';
 
 const MAX_CODE_SIZE = 420;
 
@@ -40,7 +40,6 @@ export function FullScreenCode({
   const { width } = useWindowDimensions();
   const codeSize = Math.min(MAX_CODE_SIZE, width - 2 * spacing.screenEdge);
   const { display } = useServices();
-  useCloseOnBlur(isVisible, onClose);
 
   useEffect(
     () => (isVisible ? display.maximizeBrightness() : undefined),
@@ -48,13 +47,7 @@ export function FullScreenCode({
   );
 
   return (
-    <Modal
-      visible={isVisible}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Modal isVisible={isVisible} label={title} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[
@@ -67,6 +60,7 @@ export function FullScreenCode({
       >
         <OfflineBanner detail={t('fullScreenCode.offlineDetail')} />
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >

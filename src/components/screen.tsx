@@ -127,6 +127,8 @@ export function ScreenScrollView({
 
   return (
     <ScrollView
+      tabIndex={0}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -16,8 +16,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, motion, radii, spacing } from '../theme';
+import { Modal } from './modal';
 import { Text } from './text';
-import { useCloseOnBlur } from './use-close-on-blur';
+import { useAnnouncement } from './use-announcement';
 
 const ENTER_OFFSET = 240;
 const DISMISS_OFFSET = 80;
@@ -49,6 +50,8 @@ function SheetPanel({
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
+  // The screen reader's focus starts on the scrim, whose label is only "Close".
+  useAnnouncement(title);
 
   useEffect(() => {
     offset.set(withTiming(0, slideTiming));
@@ -84,6 +87,7 @@ function SheetPanel({
       </GestureDetector>
       {header ? <View style={styles.header}>{header}</View> : null}
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -107,16 +111,13 @@ export function Sheet({
 }: SheetPanelProps & { isVisible: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  useCloseOnBlur(isVisible, panelProps.onClose);
 
   return (
     <Modal
-      visible={isVisible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={panelProps.onClose}
+      isVisible={isVisible}
+      label={panelProps.title}
+      isTransparent
+      onClose={panelProps.onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable

@@ -1,12 +1,18 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, motion, radii, spacing } from '../theme';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+import { announceMessage } from './use-announcement';
 
 type ToastTone = 'success' | 'danger' | 'info';
 
@@ -24,15 +30,21 @@ const visibilityTimesMs: Record<ToastTone, number> = {
 
 interface ToastContent {
   tone: ToastTone;
-  title?: string;
+  title: string;
   message?: string;
 }
 
-function ToastCard({ tone, title, message }: ToastContent): ReactElement {
+function ToastCard({
+  tone,
+  isVisible,
+  text1: title,
+  text2: message,
+}: ToastConfigParams<unknown> & { tone: ToastTone }): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={styles.card}>
+    // A hidden toast stays mounted outside the screen.
+    <View aria-hidden={!isVisible} style={styles.card}>
       <IconTile icon={toneIcons[tone]} tone={tone} size={32} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
@@ -47,39 +59,50 @@ function ToastCard({ tone, title, message }: ToastContent): ReactElement {
 }
 
 const toastConfig: ToastConfig = {
-  success: ({ text1, text2 }) => (
-    <ToastCard tone="success" title={text1} message={text2} />
-  ),
-  danger: ({ text1, text2 }) => (
-    <ToastCard tone="danger" title={text1} message={text2} />
-  ),
-  info: ({ text1, text2 }) => (
-    <ToastCard tone="info" title={text1} message={text2} />
-  ),
+  success: (params) => <ToastCard tone="success" {...params} />,
+  danger: (params) => <ToastCard tone="danger" {...params} />,
+  info: (params) => <ToastCard tone="info" {...params} />,
 };
 
-/** Mount once, after the navigator. */
+const slideAnimation = { type: 'timing', duration: motion.slowMs } as const;
+const instantAnimation = { type: 'timing', duration: 0 } as const;
+
+/** Mount one after the navigator. Each `Modal` adds its own, which takes precedence. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const visibleToast = useRef<ToastShowParams>(null);
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  // A toast that is visible when its modal closes moves to the remaining host.
+  useEffect(
+    () => () => {
+      if (visibleToast.current) {
+        Toast.show(visibleToast.current);
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      animationConfig={isMotionReduced ? instantAnimation : slideAnimation}
+      onShow={(params) => (visibleToast.current = params)}
+      onHide={() => (visibleToast.current = null)}
+    />
+  );
 }
 
 /** Shows a toast and announces it to the screen reader. */
-export function showToast({
-  tone,
-  title,
-  message,
-}: ToastContent & { title: string }): void {
+export function showToast({ tone, title, message }: ToastContent): void {
   Toast.show({
     type: tone,
     text1: title,
     text2: message,
     visibilityTime: visibilityTimesMs[tone],
   });
-  AccessibilityInfo.announceForAccessibility(
-    message ? `${title}. ${message}` : title,
-  );
+  announceMessage(message ? `${title}. ${message}` : title);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -2,7 +2,7 @@ import type { Schemas } from './types';
 
 type Problem = Schemas['Problem'];
 
-/** The server's error codes, and those of a request that it did not answer. */
+/** The server's error codes, and the client's codes for a request without a problem+json response. */
 export type ErrorCode =
   | Problem['errorCode']
   | 'timeout'

@@ -62,27 +62,29 @@ describe('createApiClient', () => {
     });
   });
 
-  it.each([
-    [14_999, undefined],
-    [15_001, 'timeout'],
-  ])(
-    'settles a response delayed by %i ms with error code %s',
-    async (delayMs, expectedErrorCode) => {
-      jest.useFakeTimers();
-      const api = new FakeApi();
-      api.delayOperation('GET /me', delayMs);
+  it('resolves with a response that arrives within 15 s', async () => {
+    jest.useFakeTimers();
+    const api = new FakeApi();
+    api.delayOperation('GET /me', 14_999);
 
-      const outcome = createClient(api.fetch)
-        .get('/me')
-        .then(
-          () => undefined,
-          (error) => error.errorCode,
-        );
-      await jest.advanceTimersByTimeAsync(delayMs);
+    const request = createClient(api.fetch).get('/me');
+    await jest.advanceTimersByTimeAsync(14_999);
 
-      expect(await outcome).toBe(expectedErrorCode);
-    },
-  );
+    await expect(request).resolves.toMatchObject({ user: api.state.user });
+  });
+
+  it('rejects with error code timeout after 15 s', async () => {
+    jest.useFakeTimers();
+    const api = new FakeApi();
+    api.delayOperation('GET /me', 15_001);
+
+    const error = createClient(api.fetch)
+      .get('/me')
+      .catch((reason: unknown) => reason);
+    await jest.advanceTimersByTimeAsync(15_001);
+
+    expect(await error).toMatchObject({ errorCode: 'timeout' });
+  });
 
   it('does not time out a stream after its headers arrive', async () => {
     jest.useFakeTimers();
@@ -142,12 +144,12 @@ describe('createApiClient', () => {
     const client = createClient(() =>
       Promise.reject(new Error('fetch failed: aborted')),
     );
-    const caller = new AbortController();
-    caller.abort();
+    const abortController = new AbortController();
+    abortController.abort();
 
-    await expect(client.get('/me', { signal: caller.signal })).rejects.toThrow(
-      'aborted',
-    );
+    await expect(
+      client.get('/me', { signal: abortController.signal }),
+    ).rejects.toThrow('aborted');
 
     expect(onlineManager.isOnline()).toBe(true);
   });

@@ -87,7 +87,7 @@ export function createApiClient({
       });
     } catch (error) {
       if (error instanceof ApiError) {
-        // A stream that fails to connect says nothing about other requests.
+        // A proxy can block the event stream while it forwards other requests.
         if (error.errorCode === 'unreachable' && options.parseAs !== 'stream') {
           reportServerUnreachable();
         }
@@ -114,11 +114,11 @@ async function sendWithTimeout(
   options: RequestOptions,
 ): Promise<unknown> {
   const operation = `${method.toUpperCase()} ${path}`;
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
   const signal = options.signal
-    ? AbortSignal.any([options.signal, timeout.signal])
-    : timeout.signal;
+    ? AbortSignal.any([options.signal, timeoutController.signal])
+    : timeoutController.signal;
 
   const { data, error, response } = await request(method, path, {
     ...options,
@@ -129,14 +129,18 @@ async function sendWithTimeout(
       if (options.signal?.aborted) {
         throw cause;
       }
-      throw timeout.signal.aborted
+      throw timeoutController.signal.aborted
         ? new ApiError(
             'timeout',
             `${operation} exceeded ${REQUEST_TIMEOUT_MS} ms`,
           )
-        : new ApiError('unreachable', `${operation} got no valid response`, {
-            cause,
-          });
+        : new ApiError(
+            'unreachable',
+            `${operation} received no valid response`,
+            {
+              cause,
+            },
+          );
     })
     .finally(() => clearTimeout(timer));
 

@@ -24,7 +24,7 @@ describe('getErrorMessage', () => {
     [61, '2 minutes'],
     [7_200, '2 hours'],
   ])(
-    'gives a Retry-After of %i s as %s',
+    'formats a Retry-After of %i s as %s',
     (retryAfterSeconds, expectedDelay) => {
       const error = new ApiError('rate_limited', 'detail', {
         status: 429,

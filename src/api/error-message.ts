@@ -7,10 +7,10 @@ const ERROR_CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
 };
 
 function formatRateLimitMessage(retryAfterSeconds: number): string {
-  const minuteCount = Math.ceil(retryAfterSeconds / 60);
   if (retryAfterSeconds < 60) {
     return i18n.t('errors:retryAfter.seconds', { count: retryAfterSeconds });
   }
+  const minuteCount = Math.ceil(retryAfterSeconds / 60);
   return minuteCount <= 60
     ? i18n.t('errors:retryAfter.minutes', { count: minuteCount })
     : i18n.t('errors:retryAfter.hours', { count: Math.ceil(minuteCount / 60) });

@@ -8,17 +8,21 @@ import { createQueryClient } from './query-client';
 import { createPersistOptions } from './query-persistence';
 
 async function saveAndRestore(queryClient: QueryClient): Promise<QueryClient> {
+  const persistOptions = createPersistOptions({ isEnabled: () => true });
   const restoredClient = createQueryClient();
-  await persistQueryClientSave({ ...createPersistOptions(), queryClient });
+  await persistQueryClientSave({ ...persistOptions, queryClient });
   await persistQueryClientRestore({
-    ...createPersistOptions(),
+    ...persistOptions,
     queryClient: restoredClient,
   });
   return restoredClient;
 }
 
-function insertSearchResults(queryClient: QueryClient, count: number): void {
-  for (let index = 0; index < count; index += 1) {
+function insertSearchResults(
+  queryClient: QueryClient,
+  queryCount: number,
+): void {
+  for (let index = 0; index < queryCount; index += 1) {
     jest.advanceTimersByTime(1);
     queryClient.setQueryData(['search', index], []);
   }

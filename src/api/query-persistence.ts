@@ -60,7 +60,12 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-export function createPersistOptions(): PersistOptions {
+/** While `isEnabled` returns false, an empty cache is persisted. */
+export function createPersistOptions({
+  isEnabled,
+}: {
+  isEnabled: () => boolean;
+}): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
@@ -72,7 +77,9 @@ export function createPersistOptions(): PersistOptions {
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.meta?.isPersisted !== false,
+        isEnabled() &&
+        query.state.data !== undefined &&
+        query.meta?.isPersisted !== false,
     },
   };
 }

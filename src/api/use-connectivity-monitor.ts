@@ -2,16 +2,62 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../services';
+import { type Services, useServices } from '../services';
 import { useAnonymousApi } from './api-context';
+import type { ApiClient } from './client';
 import { reportServerUnreachable, useIsOffline } from './connectivity';
 
 const PROBE_INTERVAL_MS = 2_000;
 
+/** Calls `listener` each time the network state changes from disconnected to connected. */
+function subscribeToReconnection(
+  network: Services['network'],
+  listener: () => void,
+): () => void {
+  let wasDisconnected = false;
+  return network.addListener((isConnected) => {
+    if (isConnected && wasDisconnected) {
+      listener();
+    }
+    wasDisconnected = !isConnected;
+  });
+}
+
 /**
- * Tells TanStack Query when the app is in the foreground and when it is
- * offline. Only an answer from the server ends the offline state, since a phone
- * can have a network that leads nowhere.
+ * Requests /health at each interval, reconnection and return to the foreground,
+ * and returns the function that stops it. There is no immediate probe: it would
+ * loop without delay while only one operation is unreachable.
+ */
+function startHealthProbes(
+  api: ApiClient,
+  network: Services['network'],
+): () => void {
+  const abortController = new AbortController();
+
+  function probeServer(): void {
+    if (focusManager.isFocused()) {
+      api.get('/health', { signal: abortController.signal }).then(
+        () => onlineManager.setOnline(true),
+        // The next probe follows after PROBE_INTERVAL_MS.
+        () => undefined,
+      );
+    }
+  }
+
+  const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+  const unsubscribeFromFocus = focusManager.subscribe(probeServer);
+  const unsubscribeFromNetwork = subscribeToReconnection(network, probeServer);
+  return () => {
+    abortController.abort();
+    clearInterval(timer);
+    unsubscribeFromFocus();
+    unsubscribeFromNetwork();
+  };
+}
+
+/**
+ * Updates TanStack Query's focus and online state. Only a response from the
+ * server ends the offline state, since a connected network may have no route to it.
  */
 export function useConnectivityMonitor(): void {
   const api = useAnonymousApi();
@@ -35,36 +81,8 @@ export function useConnectivityMonitor(): void {
     [network],
   );
 
-  useEffect(() => {
-    if (!isOffline) {
-      return undefined;
-    }
-    const probes = new AbortController();
-    const probeServer = (): void => {
-      if (focusManager.isFocused()) {
-        api.get('/health', { signal: probes.signal }).then(
-          () => onlineManager.setOnline(true),
-          // The next probe follows after PROBE_INTERVAL_MS.
-          () => undefined,
-        );
-      }
-    };
-    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
-    const unsubscribeFromFocus = focusManager.subscribe(probeServer);
-    // The first probe waits for the timer or a reconnection. An immediate one
-    // would loop without delay while only one operation is unreachable.
-    let wasDisconnected = false;
-    const removeNetworkListener = network.addListener((isConnected) => {
-      if (isConnected && wasDisconnected) {
-        probeServer();
-      }
-      wasDisconnected = !isConnected;
-    });
-    return () => {
-      probes.abort();
-      clearInterval(timer);
-      unsubscribeFromFocus();
-      removeNetworkListener();
-    };
-  }, [api, network, isOffline]);
+  useEffect(
+    () => (isOffline ? startHealthProbes(api, network) : undefined),
+    [api, network, isOffline],
+  );
 }

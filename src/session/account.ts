@@ -13,11 +13,15 @@ export function getCurrentMembership(
   memberships: Membership[],
   selectedCommunityId: string | null,
 ): Membership | undefined {
-  const joined = memberships.filter(({ status }) => status !== 'invited');
+  const joinedMemberships = memberships.filter(
+    ({ status }) => status !== 'invited',
+  );
   return (
-    joined.find(({ communityId }) => communityId === selectedCommunityId) ??
-    joined.find(({ status }) => status === 'active') ??
-    joined.find(({ status }) => status === 'suspended') ??
-    joined[0]
+    joinedMemberships.find(
+      ({ communityId }) => communityId === selectedCommunityId,
+    ) ??
+    joinedMemberships.find(({ status }) => status === 'active') ??
+    joinedMemberships.find(({ status }) => status === 'suspended') ??
+    joinedMemberships[0]
   );
 }

@@ -1,4 +1,5 @@
 import { use, useCallback } from 'react';
+import { useStore } from 'zustand';
 
 import type { Account, Membership } from './account';
 import type { Session } from './session';
@@ -16,9 +17,13 @@ export function useSession(): Session {
   return session;
 }
 
-/** For guards, and for screens that anyone can open. */
+/** For route guards and unguarded screens: it does not throw while signed out. */
 export function useAccess(): AccessState {
   return use(AccessContext);
+}
+
+export function useIsSignedOutByServer(): boolean {
+  return useStore(useSession().store, (state) => state.isSignedOutByServer);
 }
 
 /** The first screen that the route guards allow. Navigation to a guarded route does nothing. */

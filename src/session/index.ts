@@ -4,6 +4,7 @@ export {
   useAccount,
   useCurrentUser,
   useHomePath,
+  useIsSignedOutByServer,
   useMembership,
   useRefreshAccount,
   useSelectCommunity,

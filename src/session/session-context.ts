@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import type { Account, Membership } from './account';
 import type { Session } from './session';
 
-/** One value, so that a guard and the screens behind it always agree. */
+/** A single context value, so that a route guard and its screens render from the same state. */
 export interface AccessState {
   isSignedIn: boolean;
   /** Undefined while signed out, and until the first load after a sign-in. */

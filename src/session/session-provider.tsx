@@ -32,7 +32,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!isOffline) {
-      void session.completePendingSignOuts();
+      void session.revokePendingSessions();
     }
   }, [session, isOffline]);
 

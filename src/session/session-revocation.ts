@@ -37,22 +37,34 @@ async function updatePendingTokens(
     : services.secureStorage.removeItem(PENDING_TOKENS_KEY));
 }
 
-/** Ends the session on the server, or stores its token for `revokePendingSessions`. */
+async function revokePendingSession(
+  services: Services,
+  sessionToken: string,
+): Promise<void> {
+  if (await sendSignOut(services, sessionToken)) {
+    await updatePendingTokens(services, (tokens) =>
+      tokens.filter((token) => token !== sessionToken),
+    );
+  }
+}
+
+/**
+ * Ends the session on the server. The token is stored as pending first, so that
+ * `revokePendingSessions` repeats a request that fails or that the app's exit interrupts.
+ */
 export async function revokeSession(
   services: Services,
   sessionToken: string,
 ): Promise<void> {
-  if (!(await sendSignOut(services, sessionToken))) {
-    await updatePendingTokens(services, (tokens) => [...tokens, sessionToken]);
-  }
+  await updatePendingTokens(services, (tokens) => [
+    ...tokens,
+    sessionToken,
+  ]).catch(services.reportError);
+  await revokePendingSession(services, sessionToken);
 }
 
 export async function revokePendingSessions(services: Services): Promise<void> {
   for (const sessionToken of await getPendingTokens(services)) {
-    if (await sendSignOut(services, sessionToken)) {
-      await updatePendingTokens(services, (tokens) =>
-        tokens.filter((token) => token !== sessionToken),
-      );
-    }
+    await revokePendingSession(services, sessionToken);
   }
 }

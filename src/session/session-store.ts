@@ -8,8 +8,10 @@ export interface MembershipReference {
 }
 
 export interface SessionState {
-  /** Kept apart from the token, so that a keychain error signs nobody out. */
+  /** Stored separately from the token, so that a keychain error causes no sign-out. */
   isSignedIn: boolean;
+  /** True from a 401 response until the next sign-in. */
+  isSignedOutByServer: boolean;
   selectedCommunityId: string | null;
   /** Server time minus phone time. */
   clockOffsetMs: number;
@@ -24,12 +26,13 @@ export type SessionStore = Mutate<
 
 export const SIGNED_OUT_STATE: SessionState = {
   isSignedIn: false,
+  isSignedOutByServer: false,
   selectedCommunityId: null,
   clockOffsetMs: 0,
   cachedMemberships: [],
 };
 
-/** The store is empty until `store.persist.rehydrate()` resolves. */
+/** The store holds SIGNED_OUT_STATE until `store.persist.rehydrate()` resolves. */
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>()(
     persist(() => SIGNED_OUT_STATE, {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../dev/fake-api';
 import { FAKE_SESSION_TOKEN } from '../../dev/fake-api/account';
+import { pressButton } from '../../test/press-button';
 import { advanceTime, renderApp } from '../../test/render-app';
 import { readAsyncStorage } from '../../test/storage';
 import { getResidentPassStorageKey, SESSION_TOKEN_KEY } from './token-storage';
@@ -54,6 +55,12 @@ describe('a 401 response', () => {
     expect(router.getPathname()).toBe('/sign-in');
   });
 
+  it('explains the sign-out on the sign-in screen', async () => {
+    await receiveUnauthorized();
+
+    expect(screen.getByText(/You've been signed out/)).toBeVisible();
+  });
+
   it('deletes the session token and the TOTP secret', async () => {
     const { services } = await receiveUnauthorized();
 
@@ -81,7 +88,7 @@ describe('a 401 response', () => {
   });
 });
 
-describe('other failures', () => {
+describe('a failure other than 401', () => {
   it.each<[string, (api: FakeApi) => void]>([
     [
       'a 503',
@@ -93,10 +100,10 @@ describe('other failures', () => {
     ],
     ['a timeout', (api) => api.delayOperation('GET /me', 60_000)],
     ['an unreachable server', (api) => (api.isReachable = false)],
-  ])('keeps the session after %s', async (_failure, breakApi) => {
+  ])('keeps the session after %s', async (_failure, injectFailure) => {
     const { api, router, services } = await renderCachedApp();
 
-    breakApi(api);
+    injectFailure(api);
     await advanceTime(80_000);
 
     expect(router.getPathname()).toBe('/');
@@ -187,10 +194,40 @@ describe('sign-out', () => {
     expect(api.getRequests('POST /auth/sign-out')).toHaveLength(1);
     expect(services.secureStorage.items.size).toBe(0);
   });
+
+  it('repeats the request at the next launch when the app exits before the response', async () => {
+    const { api, router, services, confirmSignOut } = await openSignOutSheet();
+    api.delayOperation('POST /auth/sign-out', 10_000);
+    await confirmSignOut();
+    router.unmount();
+
+    await renderApp({ api, services, isSignedIn: false });
+
+    expect(api.getRequests('POST /auth/sign-out')).toHaveLength(2);
+  });
+
+  it('does not persist a response that arrives afterwards', async () => {
+    const { api, confirmSignOut } = await openSignOutSheet();
+    api.delayOperation('GET /me', 5_000);
+    await pressButton('Check again');
+
+    await confirmSignOut();
+    await advanceTime(REFETCH_AND_PERSIST_MS);
+
+    expect(await readAsyncStorage()).not.toContain('dana@example.org');
+  });
+
+  it('shows no session-ended notice', async () => {
+    const { confirmSignOut } = await openSignOutSheet();
+
+    await confirmSignOut();
+
+    expect(screen.queryByText(/You've been signed out/)).toBeNull();
+  });
 });
 
 describe('launch', () => {
-  it('draws Home from the cache before the server answers', async () => {
+  it('renders Home from the cache before the server answers', async () => {
     const { api, router, services } = await renderCachedApp();
     router.unmount();
     api.delayOperation('GET /me', 10_000);
@@ -201,7 +238,7 @@ describe('launch', () => {
     expect(screen.getAllByText('Main gate')[0]).toBeVisible();
   });
 
-  it('draws Home from the cache while offline, also after a failed refresh', async () => {
+  it('renders Home from the cache while offline, also after a failed refresh', async () => {
     const { api, router, services } = await renderCachedApp();
     api.isReachable = false;
     await advanceTime(REFETCH_AND_PERSIST_MS);
@@ -213,7 +250,29 @@ describe('launch', () => {
     expect(screen.getAllByText('Main gate')[0]).toBeVisible();
   });
 
-  it('offers Retry when no account is cached and loading it fails', async () => {
+  it('opens Home on reconnection after an offline launch without a cache', async () => {
+    const api = new FakeApi();
+    api.isReachable = false;
+    const { services } = await renderApp({ api });
+    await screen.findByText("You're offline");
+
+    act(() => services.network.setConnected(true));
+
+    expect(await screen.findByLabelText('Home')).toBeVisible();
+  });
+
+  it('offers Retry after 15 s when no account is cached and the request times out', async () => {
+    const api = new FakeApi();
+    api.delayOperation('GET /me', 60_000);
+    await renderApp({ api });
+
+    await advanceTime(15_100);
+
+    expect(screen.getByText(/That took too long/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  it('opens Home on Retry when no account is cached and loading it failed', async () => {
     const api = new FakeApi();
     api.failOperation('GET /me', { status: 500, errorCode: 'internal_error' });
     const { user } = await renderApp({ api });

@@ -27,14 +27,17 @@ import {
   type TokenStorage,
 } from './token-storage';
 
-/** A slower response locates the server's clock too imprecisely to be used. */
+/** A longer round trip makes the estimate of clockOffsetMs too imprecise. */
 const MAX_CLOCK_SAMPLE_ROUND_TRIP_MS = 10_000;
 
 /** Owns everything that the phone stores about the signed-in user. */
 export class Session {
   readonly store: SessionStore = createSessionStore();
   readonly queryClient: QueryClient = createQueryClient();
-  readonly persistOptions: PersistOptions = createPersistOptions();
+  readonly persistOptions: PersistOptions = createPersistOptions({
+    // A response can arrive after the sign-out has deleted the persisted cache.
+    isEnabled: () => this.store.getState().isSignedIn,
+  });
   readonly accountQuery = {
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: ({ signal }: { signal: AbortSignal }) => this.fetchAccount(signal),
@@ -69,10 +72,10 @@ export class Session {
     this.queryClient.clear();
     // After a failure here, the account loading screen offers Retry.
     await this.loadAccount().catch(() => undefined);
-    this.store.setState({ isSignedIn: true });
+    this.store.setState({ isSignedIn: true, isSignedOutByServer: false });
   }
 
-  /** Works offline: the server is told as soon as it is reachable. */
+  /** Works offline: the session is revoked once the server is reachable. */
   async signOut(): Promise<void> {
     const sessionToken = await this.tokenStorage.getToken().catch(() => null);
     await this.clearLocalData();
@@ -83,14 +86,14 @@ export class Session {
     }
   }
 
-  async completePendingSignOuts(): Promise<void> {
+  async revokePendingSessions(): Promise<void> {
     await revokePendingSessions(this.services).catch(this.services.reportError);
   }
 
   /** Signs out on this phone only, for a session that the server has ended. */
-  async clearLocalData(): Promise<void> {
+  async clearLocalData({ isSignedOutByServer = false } = {}): Promise<void> {
     const { cachedMemberships } = this.store.getState();
-    this.store.setState(SIGNED_OUT_STATE);
+    this.store.setState({ ...SIGNED_OUT_STATE, isSignedOutByServer });
     this.queryClient.clear();
     await Promise.all([
       this.tokenStorage.removeToken(),
@@ -98,17 +101,17 @@ export class Session {
       ...cachedMemberships.map((membership) =>
         this.clearMembershipData(membership),
       ),
-      this.clearSystemCopies(),
+      this.clearFilesAndNotifications(),
     ]).catch(this.services.reportError);
   }
 
   /** Shared files and delivered notifications contain pass codes and guest names. */
-  private async clearSystemCopies(): Promise<void> {
+  private async clearFilesAndNotifications(): Promise<void> {
     this.services.sharing.deleteSharedFiles();
     await this.services.notifications.dismissAll();
   }
 
-  /** Unlike `refreshAccount`, this tries while offline too, and rejects on failure. */
+  /** Unlike `refreshAccount`, this sends the request while offline too, and rejects on failure. */
   async loadAccount(): Promise<Account> {
     const account = await this.fetchAccount();
     this.queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
@@ -131,7 +134,7 @@ export class Session {
     return account;
   }
 
-  /** Keeps the current community selected, and forgets those no longer accessible. */
+  /** Selects the current community, and deletes the data of memberships that are no longer active. */
   applyAccount({ memberships }: Account): void {
     const { cachedMemberships, selectedCommunityId } = this.store.getState();
     const activeMemberships = memberships
@@ -165,12 +168,14 @@ export class Session {
     error: ApiError,
     sessionToken: string | null,
   ): Promise<void> {
-    // A late answer to an earlier session's request must not affect this one.
-    if (sessionToken !== (await this.tokenStorage.getToken())) {
+    // A late response to an earlier session's request must not affect this one.
+    const isCurrentToken =
+      sessionToken === (await this.tokenStorage.getToken());
+    if (!isCurrentToken || !this.store.getState().isSignedIn) {
       return;
     }
     if (error.status === 401) {
-      await this.clearLocalData();
+      await this.clearLocalData({ isSignedOutByServer: true });
     } else if (error.status === 403) {
       // The membership's role or status may have changed.
       await this.queryClient.invalidateQueries(

@@ -17,7 +17,7 @@ export interface TokenStorage {
 function throwStorageError(cause: unknown): never {
   throw new ApiError(
     'secure_storage_unavailable',
-    `secure storage refused access to ${SESSION_TOKEN_KEY}`,
+    `secure storage access failed for key ${SESSION_TOKEN_KEY}`,
     { cause },
   );
 }

@@ -3,7 +3,7 @@ export const REDIRECT_URI = 'gatepost://auth/callback';
 
 /**
  * Android delivers the hosted page's redirect to the router as well as to the
- * browser session that waits for it. Returning null keeps the current screen.
+ * pending browser session. Returning null keeps the current screen.
  */
 export function ignoreSignInRedirect({
   path,

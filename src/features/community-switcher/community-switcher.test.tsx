@@ -83,7 +83,7 @@ describe('CommunitySwitcher', () => {
     expect(screen.queryByText('Lakeview')).toBeNull();
   });
 
-  it('shows an invite_expired refusal on the invite', async () => {
+  it('shows an invite_expired error on the invite', async () => {
     const { api, user } = await openSwitcher({ status: 'invited' });
     api.failOperation('POST /invites/{membershipId}/accept', {
       status: 409,

@@ -32,12 +32,12 @@ export function CommunitySwitcher(): ReactElement {
     ({ status }) => status === 'active' || status === 'suspended',
   );
   const invites = memberships.filter(({ status }) => status === 'invited');
-  const openInviteCount = invites.filter(
+  const pendingInviteCount = invites.filter(
     ({ isInviteExpired }) => !isInviteExpired,
   ).length;
   const inviteLabel =
-    openInviteCount > 0
-      ? t('switcher.inviteCount', { count: openInviteCount })
+    pendingInviteCount > 0
+      ? t('switcher.inviteCount', { count: pendingInviteCount })
       : undefined;
   const label = [community.name, formatUnit(unit)].filter(Boolean).join(' · ');
 
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    // The touch target overlaps the heading below, so that the two sit close together.
+    // The touch target overlaps the heading below, to reduce the gap between their texts.
     marginBottom: -spacing.md,
     zIndex: 1,
   },

@@ -14,26 +14,26 @@ import {
 import type { Membership } from '../../session';
 import { spacing, useIsLargeText } from '../../theme';
 import { formatUnitAndRole } from './format-membership';
-import { useAnswerInvite } from './use-answer-invite';
+import { useRespondToInvite } from './use-respond-to-invite';
 
 function InviteCard({ invite }: { invite: Membership }): ReactElement {
   const { t } = useTranslation('auth');
   const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
-  const answer = useAnswerInvite(invite);
+  const response = useRespondToInvite(invite);
   const communityName = invite.community.name;
 
-  function renderButton(kind: 'accept' | 'decline'): ReactElement {
-    const isBusy = answer.isPending && answer.variables === kind;
+  function renderButton(action: 'accept' | 'decline'): ReactElement {
+    const isBusy = response.isPending && response.variables === action;
     return (
       <Button
-        label={t(`switcher.${kind}`)}
-        accessibilityLabel={t(`switcher.${kind}Label`, { communityName })}
-        variant={kind === 'accept' ? 'primary' : 'secondary'}
+        label={t(`switcher.${action}`)}
+        accessibilityLabel={t(`switcher.${action}Label`, { communityName })}
+        variant={action === 'accept' ? 'primary' : 'secondary'}
         size="compact"
         isBusy={isBusy}
-        isDisabled={isOffline || (answer.isPending && !isBusy)}
-        onPress={() => answer.mutate(kind)}
+        isDisabled={isOffline || (response.isPending && !isBusy)}
+        onPress={() => response.mutate(action)}
         style={!isLargeText && styles.column}
       />
     );
@@ -64,7 +64,7 @@ function InviteCard({ invite }: { invite: Membership }): ReactElement {
         )}
       </Text>
       <FieldError
-        message={answer.error ? getErrorMessage(answer.error) : undefined}
+        message={response.error ? getErrorMessage(response.error) : undefined}
       />
       <View style={isLargeText ? styles.card : styles.row}>
         {renderButton('decline')}

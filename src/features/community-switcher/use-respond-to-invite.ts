@@ -9,25 +9,25 @@ import {
   useSelectCommunity,
 } from '../../session';
 
-type InviteAnswer = 'accept' | 'decline';
+type InviteAction = 'accept' | 'decline';
 
 /** Accepting an invite also switches to its community. */
-export function useAnswerInvite(
+export function useRespondToInvite(
   invite: Membership,
-): UseMutationResult<unknown, Error, InviteAnswer> {
+): UseMutationResult<unknown, Error, InviteAction> {
   const { t } = useTranslation('auth');
   const api = useApi();
   const refreshAccount = useRefreshAccount();
   const selectCommunity = useSelectCommunity();
 
   return useMutation({
-    mutationFn: (answer: InviteAnswer) =>
-      api.post(`/invites/{membershipId}/${answer}`, {
+    mutationFn: (action: InviteAction) =>
+      api.post(`/invites/{membershipId}/${action}`, {
         params: { path: { membershipId: invite.id } },
       }),
-    onSuccess: async (_result, answer) => {
+    onSuccess: async (_result, action) => {
       await refreshAccount();
-      if (answer === 'accept') {
+      if (action === 'accept') {
         selectCommunity(invite.communityId);
         showToast({
           tone: 'success',

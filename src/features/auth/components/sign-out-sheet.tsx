@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components';
-import { useSession } from '../../../session';
+import { useAccess, useCurrentUser, useSession } from '../../../session';
 
 interface SignOutSheetProps {
   isVisible: boolean;
@@ -15,12 +15,18 @@ export function SignOutSheet({
 }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation('auth');
   const session = useSession();
+  const { email } = useCurrentUser();
+  const isActiveMember = useAccess().membership?.status === 'active';
 
   return (
     <ConfirmSheet
       isVisible={isVisible}
       title={t('signOut.title')}
-      message={t('signOut.message')}
+      message={
+        isActiveMember
+          ? t('signOut.memberMessage')
+          : t('signOut.nonMemberMessage', { email })
+      }
       confirmLabel={t('signOut.action')}
       variant="primary"
       onConfirm={() => void session.signOut()}

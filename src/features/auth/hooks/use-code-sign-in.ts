@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, hasErrorCode, useAnonymousApi } from '../../../api';
 import { showToast } from '../../../components';
 import { useSession } from '../../../session';
+import { createCodeHistory, getRejectionReason } from '../code-rejection';
 import { useRequestCode } from './use-request-code';
-
-const CODE_LIFETIME_MS = 10 * 60_000;
-const MAX_ATTEMPTS_PER_CODE = 5;
 
 interface CodeSignIn {
   code: string;
   changeCode: (code: string) => void;
   submitCode: (code: string) => void;
   isVerifying: boolean;
-  /** Why the server refused the code. */
+  /** Why the server rejected the code. */
   codeError?: string;
   /** Why the code could not be checked. It stays entered, for a retry. */
   requestError?: string;
@@ -29,59 +27,55 @@ export function useCodeSignIn(email: string): CodeSignIn {
   const { t } = useTranslation('auth');
   const api = useAnonymousApi();
   const session = useSession();
-  const resend = useRequestCode();
+  const codeRequest = useRequestCode();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
-  const [sentCode, setSentCode] = useState(() => ({
-    sentAtMs: Date.now(),
-    refusalCount: 0,
-  }));
+  const [history, setHistory] = useState(() => createCodeHistory(Date.now()));
 
-  // The server answers invalid_code for a wrong, an expired and a spent code alike.
-  function describeRefusal(error: Error, refusalCount: number): string {
-    if (Date.now() - sentCode.sentAtMs >= CODE_LIFETIME_MS) {
-      return t('code.expired');
+  function handleVerificationError(error: Error): void {
+    if (!hasErrorCode(error, 'invalid_code')) {
+      setHistory({ ...history, hasInterruptedAttempt: true });
+      return;
     }
-    return refusalCount >= MAX_ATTEMPTS_PER_CODE
-      ? t('code.spent')
-      : getErrorMessage(error);
+    const nextHistory = {
+      ...history,
+      rejectionCount: history.rejectionCount + 1,
+    };
+    setHistory(nextHistory);
+    setCodeError(
+      t(`code.rejection.${getRejectionReason(nextHistory, Date.now())}`),
+    );
+    setCode('');
   }
 
-  const verify = useMutation({
+  const verification = useMutation({
     mutationFn: async (signInCode: string) => {
       const { sessionToken } = await api.post('/auth/verify', {
         body: { email, signInCode },
       });
       await session.signIn(sessionToken);
     },
-    onError: (error) => {
-      if (hasErrorCode(error, 'invalid_code')) {
-        const refusalCount = sentCode.refusalCount + 1;
-        setSentCode({ ...sentCode, refusalCount });
-        setCodeError(describeRefusal(error, refusalCount));
-        setCode('');
-      }
-    },
+    onError: handleVerificationError,
   });
 
   function changeCode(nextCode: string): void {
-    if (!verify.isPending) {
+    if (!verification.isPending) {
       setCode(nextCode);
       setCodeError(undefined);
-      verify.reset();
+      verification.reset();
     }
   }
 
   function submitCode(completeCode: string): void {
-    if (!verify.isPending) {
-      verify.mutate(completeCode);
+    if (!verification.isPending) {
+      verification.mutate(completeCode);
     }
   }
 
   function resendCode(): void {
-    resend.mutate(email, {
+    codeRequest.mutate(email, {
       onSuccess: () => {
-        setSentCode({ sentAtMs: Date.now(), refusalCount: 0 });
+        setHistory(createCodeHistory(Date.now()));
         changeCode('');
         showToast({
           tone: 'success',
@@ -96,13 +90,17 @@ export function useCodeSignIn(email: string): CodeSignIn {
     code,
     changeCode,
     submitCode,
-    isVerifying: verify.isPending,
+    isVerifying: verification.isPending,
     codeError,
     requestError:
-      verify.error && !codeError ? getErrorMessage(verify.error) : undefined,
-    sentAtMs: sentCode.sentAtMs,
+      verification.error && !codeError
+        ? getErrorMessage(verification.error)
+        : undefined,
+    sentAtMs: history.sentAtMs,
     resendCode,
-    isResending: resend.isPending,
-    resendError: resend.error ? getErrorMessage(resend.error) : undefined,
+    isResending: codeRequest.isPending,
+    resendError: codeRequest.error
+      ? getErrorMessage(codeRequest.error)
+      : undefined,
   };
 }

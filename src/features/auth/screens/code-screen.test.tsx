@@ -11,7 +11,7 @@ function renderCodeScreen(api = new FakeApi()) {
   });
 }
 
-function createRefusingApi(): FakeApi {
+function createRejectingApi(): FakeApi {
   const api = new FakeApi();
   api.failOperation('POST /auth/verify', {
     status: 400,
@@ -46,8 +46,8 @@ describe('CodeScreen', () => {
     expect(router.getPathname()).toBe('/');
   });
 
-  it('clears a wrong code and says that it did not match', async () => {
-    await renderCodeScreen(createRefusingApi());
+  it('clears a wrong code and reports the mismatch', async () => {
+    await renderCodeScreen(createRejectingApi());
 
     await enterCodes('111111');
 
@@ -58,15 +58,15 @@ describe('CodeScreen', () => {
   });
 
   it('asks for a new code after five wrong attempts', async () => {
-    await renderCodeScreen(createRefusingApi());
+    await renderCodeScreen(createRejectingApi());
 
     await enterCodes('111111', '222222', '333333', '444444', '555555');
 
     expect(screen.getByText(/Too many wrong tries/)).toBeVisible();
   });
 
-  it('reports a code refused after 10 minutes as expired', async () => {
-    await renderCodeScreen(createRefusingApi());
+  it('reports a code rejected after 10 minutes as expired', async () => {
+    await renderCodeScreen(createRejectingApi());
     await advanceTime(10 * 60_000);
 
     await enterCodes('482913');
@@ -89,7 +89,21 @@ describe('CodeScreen', () => {
     expect(router.getPathname()).toBe('/');
   });
 
-  it('stays on the screen when the keychain refuses the session token', async () => {
+  it('suggests a new code when the Retry after a timeout is rejected', async () => {
+    const { api, user } = await renderCodeScreen(createRejectingApi());
+    api.delayOperation('POST /auth/verify', 60_000);
+    await enterCodes('482913');
+    await advanceTime(15_000);
+    api.delayOperation('POST /auth/verify', 0);
+
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(
+      await screen.findByText(/If it's correct, send a new one/),
+    ).toBeVisible();
+  });
+
+  it('stays on the screen when the keychain cannot store the session token', async () => {
     const { services } = await renderCodeScreen();
     services.secureStorage.setItem.mockRejectedValue(
       new Error('keychain is locked'),

@@ -37,7 +37,7 @@ export function NameScreen(): ReactElement {
           onPress={() => void session.signOut()}
         />
       }
-      offlineDetail={t('signIn.offlineDetail')}
+      offlineDetail={t('name.offlineDetail')}
       error={updateUser.error ? getErrorMessage(updateUser.error) : undefined}
       footer={
         <Button

@@ -100,6 +100,19 @@ describe('NoAccessScreen', () => {
   });
 });
 
+describe('SignOutSheet', () => {
+  it('does not tell a suspended member that guest passes keep working', async () => {
+    const { user } = await renderWithMemberships(
+      createMembership({ status: 'suspended' }),
+    );
+
+    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+    expect(screen.getByText(/You can sign in again/)).toBeVisible();
+    expect(screen.queryByText(/keep working/)).toBeNull();
+  });
+});
+
 describe('DeleteAccountSheet', () => {
   async function deleteAccount({
     user,
@@ -120,7 +133,7 @@ describe('DeleteAccountSheet', () => {
     expect(app.router.getPathname()).toBe('/sign-in');
   });
 
-  it('explains a last_manager refusal inside the sheet', async () => {
+  it('explains a last_manager error inside the sheet', async () => {
     const app = await renderWithMemberships();
     app.api.failOperation('DELETE /me', {
       status: 409,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
 
 import { FakeApi } from '../../../../dev/fake-api';
@@ -74,6 +74,40 @@ describe('sign-in with an emailed code', () => {
   });
 });
 
+describe('sign-in while offline', () => {
+  function renderOffline() {
+    const api = new FakeApi();
+    api.isReachable = false;
+    return renderApp({ api, isSignedIn: false });
+  }
+
+  it('shows the offline banner', async () => {
+    await renderOffline();
+
+    expect(screen.getByText('Offline · Connect to sign in')).toBeVisible();
+  });
+
+  it('disables the hosted page, which could not load', async () => {
+    await renderOffline();
+
+    expect(
+      screen.getByRole('button', { name: 'Sign in with your browser' }),
+    ).toBeDisabled();
+  });
+
+  it('sends the code on a second attempt after reconnection', async () => {
+    const { services, user } = await renderOffline();
+    await user.paste(screen.getByLabelText('Email'), 'dana@example.org');
+    await user.press(screen.getByRole('button', { name: 'Email me a code' }));
+    await screen.findByText(/Can't reach Gatepost/);
+
+    act(() => services.network.setConnected(true));
+    await user.press(screen.getByRole('button', { name: 'Email me a code' }));
+
+    expect(await screen.findByText('Check your email')).toBeVisible();
+  });
+});
+
 describe('sign-in on the hosted page', () => {
   it('opens Home after the browser returns a code', async () => {
     await signInWithBrowser(createCallbackUrl);
@@ -92,7 +126,7 @@ describe('sign-in on the hosted page', () => {
     );
   });
 
-  it('refuses a callback whose state differs from the request', async () => {
+  it('rejects a callback whose state differs from the request', async () => {
     const { api } = await signInWithBrowser(() =>
       createCallbackUrl('other-state'),
     );

@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage, hasErrorCode } from '../../../api';
-import { Banner, Button, FormTextField, TextButton } from '../../../components';
-import { useServices } from '../../../services';
+import { useIsOffline } from '../../../api';
+import { Button, FormTextField, TextButton } from '../../../components';
 import { minHeights, spacing } from '../../../theme';
 import { BrandHero } from '../components/brand-hero';
+import { SignInNotice } from '../components/sign-in-notice';
 import { useBrowserSignIn } from '../hooks/use-browser-sign-in';
+import { useOpenPrivacyPage } from '../hooks/use-open-privacy-page';
 import { useRequestCode } from '../hooks/use-request-code';
 import { emailFormSchema } from '../schemas';
 
@@ -23,7 +24,8 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const router = useRouter();
-  const { apiUrl, browser, reportError } = useServices();
+  const isOffline = useIsOffline();
+  const openPrivacyPage = useOpenPrivacyPage();
   const requestCode = useRequestCode();
   const browserSignIn = useBrowserSignIn();
   const { control, handleSubmit } = useForm({
@@ -47,8 +49,6 @@ export function SignInScreen(): ReactElement {
     browserSignIn.mutate();
   }
 
-  const error = requestCode.error ?? browserSignIn.error;
-
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -62,7 +62,7 @@ export function SignInScreen(): ReactElement {
         },
       ]}
     >
-      <View style={styles.spaceAbove} />
+      <View style={styles.topSpacer} />
       <BrandHero />
       <View style={styles.form}>
         <FormTextField
@@ -78,17 +78,7 @@ export function SignInScreen(): ReactElement {
           enterKeyHint="send"
           onSubmitEditing={() => void submitEmail()}
         />
-        {error && (
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            message={
-              hasErrorCode(error, 'invalid_code')
-                ? t('signIn.browserFailed')
-                : getErrorMessage(error)
-            }
-          />
-        )}
+        <SignInNotice error={requestCode.error ?? browserSignIn.error} />
         <Button
           label={t('signIn.submit')}
           isBusy={requestCode.isPending}
@@ -98,17 +88,16 @@ export function SignInScreen(): ReactElement {
           label={t('signIn.useBrowser')}
           variant="plain"
           isBusy={browserSignIn.isPending}
+          isDisabled={isOffline}
           onPress={signInWithBrowser}
         />
       </View>
-      <View style={styles.spaceBelow} />
+      <View style={styles.bottomSpacer} />
       <TextButton
         label={t('signIn.privacy')}
         size="compact"
         color="textSecondary"
-        onPress={() =>
-          void browser.openPage(`${apiUrl}/privacy`).catch(reportError)
-        }
+        onPress={openPrivacyPage}
       />
     </KeyboardAwareScrollView>
   );
@@ -116,7 +105,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screenEdge },
-  spaceAbove: { flexGrow: 1 },
-  spaceBelow: { flexGrow: 2 },
+  topSpacer: { flexGrow: 1 },
+  bottomSpacer: { flexGrow: 2 },
   form: { gap: spacing.md, marginTop: spacing.xxl + spacing.lg },
 });

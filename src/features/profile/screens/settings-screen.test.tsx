@@ -13,7 +13,7 @@ describe('SettingsScreen', () => {
     ['Wallet pass', '/settings/wallet'],
     ['Community settings', '/settings/community'],
     ['Add a gate', '/gates/new'],
-  ])('leads from %j to %s', async (text, expectedPath) => {
+  ])('navigates from %j to %s', async (text, expectedPath) => {
     const api = new FakeApi({ role: 'manager' });
     const { user, router } = await renderApp({ api, url });
 

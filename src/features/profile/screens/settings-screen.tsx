@@ -15,12 +15,12 @@ import {
   Text,
   TextButton,
 } from '../../../components';
-import { useServices } from '../../../services';
 import {
   useCurrentUser,
   useMembership,
   useRefreshAccount,
 } from '../../../session';
+import { useOpenPrivacyPage } from '../../auth/hooks/use-open-privacy-page';
 import { formatUnitAndRole } from '../../community-switcher/format-membership';
 import { CommunitySection } from '../../community/components/community-section';
 
@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const router = useRouter();
   const queryClient = useQueryClient();
-  const { apiUrl, browser, reportError } = useServices();
+  const openPrivacyPage = useOpenPrivacyPage();
   const refreshAccount = useRefreshAccount();
   const name = useCurrentUser().name ?? '';
   const membership = useMembership();
@@ -73,9 +73,7 @@ export function SettingsScreen(): ReactElement {
           <TextButton
             label={t('settings.privacy')}
             size="compact"
-            onPress={() =>
-              void browser.openPage(`${apiUrl}/privacy`).catch(reportError)
-            }
+            onPress={openPrivacyPage}
           />
           <Text variant="footnote" color="textSecondary">
             {t('settings.version', { version: Constants.expoConfig?.version })}

@@ -1,8 +1,8 @@
-import { hide } from 'expo-splash-screen';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 export function useHideSplashScreen(): void {
   useEffect(() => {
-    hide();
+    hideSplashScreen();
   }, []);
 }

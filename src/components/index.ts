@@ -5,6 +5,11 @@ export { Card } from './card';
 export { Chip, ChipRow } from './chip';
 export { CodeInput } from './code-input';
 export { ConfirmSheet } from './confirm-sheet';
+export {
+  type Destination,
+  DestinationProvider,
+  useDestination,
+} from './destination-provider';
 export { EmptyState } from './empty-state';
 export { Fab } from './fab';
 export { FieldError } from './field-error';

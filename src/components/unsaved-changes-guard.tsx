@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './confirm-sheet';
+import { useDestination } from './destination-provider';
 
 /**
  * Asks before any back action leaves the screen. A form that navigates
@@ -19,6 +20,7 @@ export function UnsavedChangesGuard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { cancelDestination } = useDestination();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
@@ -34,6 +36,11 @@ export function UnsavedChangesGuard({
     }
   }
 
+  function keepEditing(): void {
+    setBlockedAction(null);
+    cancelDestination();
+  }
+
   return (
     <ConfirmSheet
       isVisible={blockedAction !== null}
@@ -42,7 +49,7 @@ export function UnsavedChangesGuard({
       confirmLabel={t('unsavedChanges.discard')}
       cancelLabel={t('unsavedChanges.keepEditing')}
       onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
+      onClose={keepEditing}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Destination } from '../../components';
 import type { NotificationData } from '../../services';
 
 const tapDataSchema = z.object({
@@ -9,15 +10,10 @@ const tapDataSchema = z.object({
   gateId: z.guid().optional(),
 });
 
-export interface TapDestination {
-  communityId: string;
-  path: string;
-}
-
 /** Returns undefined for a push that is about no record, such as the test notification. */
 export function getTapDestination(
   data: NotificationData,
-): TapDestination | undefined {
+): Destination | undefined {
   const result = tapDataSchema.safeParse(data);
   if (!result.success) {
     return undefined;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router as appRouter } from 'expo-router';
 
 import { FakeApi } from '../../../../dev/fake-api';
@@ -7,7 +7,25 @@ import {
   createCommunity,
   createMembership,
 } from '../../../../dev/fake-api/records';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
+import type { GuestPass } from '../pass-state';
+
+function addPassInSecondCommunity(api: FakeApi): GuestPass {
+  const membership = createMembership({
+    community: createCommunity({ name: 'Lake Shore' }),
+  });
+  api.state.memberships.push(membership);
+  return addGuestPass(api.state, {
+    communityId: membership.communityId,
+    membershipId: membership.id,
+  });
+}
+
+async function openPassLink({ token }: GuestPass): Promise<void> {
+  act(() => appRouter.navigate(`/p/${token}`));
+  await advanceTime(100);
+}
 
 it("opens Pass detail for the pass's creator", async () => {
   const api = new FakeApi();
@@ -21,16 +39,30 @@ it("opens Pass detail for the pass's creator", async () => {
 
 it("switches to the pass's community", async () => {
   const api = new FakeApi();
-  const membership = createMembership({
-    community: createCommunity({ name: 'Lake Shore' }),
-  });
-  api.state.memberships.push(membership);
-  const pass = addGuestPass(api.state, {
-    communityId: membership.communityId,
-    membershipId: membership.id,
-  });
+  const pass = addPassInSecondCommunity(api);
 
   await renderApp({ url: `/p/${pass.token}`, api });
+
+  expect(await screen.findByText('Lake Shore guest pass')).toBeVisible();
+});
+
+it("switches to the pass's community while the current membership is suspended", async () => {
+  const api = new FakeApi();
+  const pass = addPassInSecondCommunity(api);
+  await renderApp({ api });
+  api.state.membership.status = 'suspended';
+  await advanceTime(60_000);
+  await screen.findAllByText(/suspended/i);
+
+  await openPassLink(pass);
+
+  expect(await screen.findByText('Lake Shore guest pass')).toBeVisible();
+});
+
+it('opens a pass of a community that the cached account lacks', async () => {
+  const { api } = await renderApp();
+
+  await openPassLink(addPassInSecondCommunity(api));
 
   expect(await screen.findByText('Lake Shore guest pass')).toBeVisible();
 });
@@ -74,9 +106,56 @@ it('opens no second event stream when the app is already running', async () => {
   const { api } = await renderApp();
   const pass = addGuestPass(api.state);
 
-  act(() => appRouter.navigate(`/p/${pass.token}`));
+  await openPassLink(pass);
   await screen.findByLabelText('QR code for Maria Lopez');
-  await advanceTime(100);
 
   expect(api.getRequests('GET /events/stream')).toHaveLength(1);
+});
+
+describe('while a form has unsaved input', () => {
+  async function renderFormWithInput() {
+    const app = await renderApp({ url: '/passes/new' });
+    fireEvent.changeText(screen.getByLabelText('Guest name'), 'James');
+    return app;
+  }
+
+  it('keeps the form beneath a pass of the same community', async () => {
+    const { api } = await renderFormWithInput();
+    await openPassLink(addGuestPass(api.state));
+    await screen.findByLabelText('QR code for Maria Lopez');
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('James');
+  });
+
+  it('keeps the input on Keep editing', async () => {
+    const { api } = await renderFormWithInput();
+
+    await openPassLink(addPassInSecondCommunity(api));
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('James');
+  });
+
+  it("opens the other community's pass on Discard", async () => {
+    const { api } = await renderFormWithInput();
+
+    await openPassLink(addPassInSecondCommunity(api));
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Lake Shore guest pass')).toBeVisible();
+  });
+
+  it('stays in the current community when the form is closed after Keep editing', async () => {
+    const { api, router } = await renderFormWithInput();
+    await openPassLink(addPassInSecondCommunity(api));
+    await pressButton('Keep editing');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+    await advanceTime(1_000);
+
+    expect(router.getPathname()).toBe('/');
+  });
 });

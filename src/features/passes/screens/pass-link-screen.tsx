@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,10 @@ import {
   ScreenScrollView,
   showToast,
   StackScreen,
+  useDestination,
 } from '../../../components';
 import { useServices } from '../../../services';
-import { useAccess, useSelectCommunity } from '../../../session';
+import { useAccess, useRefreshAccount } from '../../../session';
 import { PassSkeleton } from '../components/pass-fallback';
 
 function VisitorPageLauncher({ token }: { token: string }): ReactElement {
@@ -50,21 +51,12 @@ function PassRedirect({
   passId: string;
   communityId: string;
 }): ReactElement {
-  const router = useRouter();
-  const selectCommunity = useSelectCommunity();
-  const isCommunitySelected =
-    useAccess().membership?.communityId === communityId;
+  const { openDestination } = useDestination();
 
-  useEffect(() => {
-    selectCommunity(communityId);
-  }, [communityId, selectCommunity]);
-
-  useEffect(() => {
-    if (isCommunitySelected) {
-      // In a running app, replace would mount a second member layout and event stream.
-      router.dismissTo(`/passes/${passId}`, { withAnchor: true });
-    }
-  }, [isCommunitySelected, passId, router]);
+  useEffect(
+    () => openDestination({ communityId, path: `/passes/${passId}` }),
+    [communityId, openDestination, passId],
+  );
 
   return <PassSkeleton />;
 }
@@ -75,11 +67,18 @@ export function PassLinkScreen(): ReactElement {
   const api = useApi();
   const { token } = useLocalSearchParams<{ token: string }>();
   const { isSignedIn } = useAccess();
+  const refreshAccount = useRefreshAccount();
 
   const lookup = useQuery({
     queryKey: ['pass-link', token],
-    queryFn: ({ signal }) =>
-      api.post('/passes/lookup', { body: { token }, signal }),
+    queryFn: async ({ signal }) => {
+      const [passReference] = await Promise.all([
+        api.post('/passes/lookup', { body: { token }, signal }),
+        // The cached account can lack a community that the user joined on another phone.
+        refreshAccount(),
+      ]);
+      return passReference;
+    },
     enabled: isSignedIn,
     // One attempt, also while offline: any failure leads to the visitor page.
     networkMode: 'always',

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DestinationProvider } from '../../../components';
 import { useAccess } from '../../../session';
 import { useTrackAppOpens } from '../../usage/use-track-app-opens';
 import { AppProviders } from '../components/app-providers';
@@ -11,7 +12,9 @@ export function RootLayout(): ReactElement {
   useTrackAppOpens();
   return (
     <AppProviders>
-      <RootStack />
+      <DestinationProvider>
+        <RootStack />
+      </DestinationProvider>
     </AppProviders>
   );
 }

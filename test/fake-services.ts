@@ -12,6 +12,7 @@ import type {
   Services,
   SharingService,
 } from '../src/services';
+import { textScaling } from '../src/services/native/text-scaling';
 
 export const FAKE_DEVICE_TOKEN = 'fake-device-token';
 export const FAKE_IMAGE_URI = 'file:///cache/guest-pass.png';
@@ -152,6 +153,7 @@ export function createFakeServices({ fetch }: Pick<Services, 'fetch'>) {
     sharing: createFakeSharing(),
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     display: createFakeDisplay(),
+    textScaling,
     haptics: { play: jest.fn() },
     filePicker: {
       pickFile: jest.fn<FilePickerService['pickFile']>(async () => null),

@@ -9,6 +9,7 @@ import { filePicker } from './file-picker';
 import { createNotifications, openSystemSettings } from './notifications';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
+import { textScaling } from './text-scaling';
 
 /** The services of the browser preview. A browser has no brightness or haptics. */
 export function createBrowserServices({
@@ -25,6 +26,7 @@ export function createBrowserServices({
     sharing,
     clipboard,
     display: { maximizeBrightness: () => () => undefined },
+    textScaling,
     haptics: { play: () => undefined },
     filePicker,
     browser,

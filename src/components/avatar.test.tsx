@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { renderComponent } from '../../test/render-component';
 import { Avatar } from './avatar';
 
 it.each([
@@ -7,8 +8,8 @@ it.each([
   ['Émile', 'É'],
   ['山田 太郎', '山太'],
   ['🍕 Pizza "Express"', 'PE'],
-])('shows the initials of %s as %s', (name, expected) => {
-  render(<Avatar name={name} />);
+])('shows the initials of %s as %s', async (name, expected) => {
+  await renderComponent(<Avatar name={name} />);
 
   expect(
     screen.getByText(expected, { includeHiddenElements: true }),

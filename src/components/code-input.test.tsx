@@ -1,10 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderComponent } from '../../test/render-component';
 import { CodeInput } from './code-input';
 
-function renderCodeInput(kind: 'digits' | 'alphanumeric', length: number) {
+async function renderCodeInput(
+  kind: 'digits' | 'alphanumeric',
+  length: number,
+) {
   const handlers = { onChangeText: jest.fn(), onComplete: jest.fn() };
-  render(
+  await renderComponent(
     <CodeInput
       label="Code"
       kind={kind}
@@ -22,8 +26,8 @@ it.each([
   ['alphanumeric', 8, '7kq4-m2xd', '7KQ4M2XD'],
 ] as const)(
   'completes a %s code of length %i from the pasted text "%s"',
-  (kind, length, text, expected) => {
-    const { onComplete } = renderCodeInput(kind, length);
+  async (kind, length, text, expected) => {
+    const { onComplete } = await renderCodeInput(kind, length);
 
     fireEvent.changeText(screen.getByLabelText('Code'), text);
 
@@ -31,8 +35,8 @@ it.each([
   },
 );
 
-it('does not complete a partial code', () => {
-  const { onChangeText, onComplete } = renderCodeInput('digits', 6);
+it('does not complete a partial code', async () => {
+  const { onChangeText, onComplete } = await renderCodeInput('digits', 6);
 
   fireEvent.changeText(screen.getByLabelText('Code'), '48291');
 

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
+import { useServices } from '../services';
 import { typography, useTheme } from '../theme';
 
 export interface InputProps extends TextInputProps {
@@ -10,9 +11,10 @@ export interface InputProps extends TextInputProps {
 /** A `TextInput` in the theme's font and colors. Its parent draws the frame and the focus state. */
 export function Input({ style, ...inputProps }: InputProps): ReactElement {
   const { colors } = useTheme();
+  const { textScaling } = useServices();
 
   return (
-    <TextInput
+    <textScaling.TextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}

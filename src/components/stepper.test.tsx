@@ -1,11 +1,11 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import '../i18n';
+import { renderComponent } from '../../test/render-component';
 import { Stepper } from './stepper';
 
 async function renderStepper(value: number) {
   const onChange = jest.fn();
-  await renderAsync(
+  await renderComponent(
     <Stepper
       label="Use limit"
       value={value}

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createThemedStyles, fontFamilies, minHeights, radii } from '../theme';
+import {
+  createThemedStyles,
+  fontFamilies,
+  minHeights,
+  radii,
+  useFontScale,
+} from '../theme';
 import { Icon, type IconName } from './icon';
 import { Input } from './input';
 import { PressableScale } from './pressable-scale';
@@ -29,7 +35,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function renderStepButton(
     icon: IconName,

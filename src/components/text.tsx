@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 
+import { useServices } from '../services';
 import {
   type ColorName,
   type TextVariant,
@@ -31,9 +28,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { textScaling } = useServices();
 
   return (
-    <NativeText
+    <textScaling.Text
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[

@@ -1,5 +1,12 @@
-import type { ComponentType } from 'react';
-import type { StyleProp, View, ViewStyle } from 'react-native';
+import type { ComponentType, RefAttributes } from 'react';
+import type {
+  StyleProp,
+  TextInput,
+  TextInputProps,
+  TextProps,
+  View,
+  ViewStyle,
+} from 'react-native';
 
 /** Removes a listener, or undoes the call that returned it. */
 export type Cleanup = () => void;
@@ -88,6 +95,14 @@ export interface DisplayService {
   maximizeBrightness: () => Cleanup;
 }
 
+/** The system's text size, and the components that scale their font with it. */
+export interface TextScalingService {
+  getFontScale: () => number;
+  addFontScaleListener: (listener: () => void) => Cleanup;
+  Text: ComponentType<TextProps>;
+  TextInput: ComponentType<TextInputProps & RefAttributes<TextInput>>;
+}
+
 export type HapticFeedback = 'impact' | 'selection' | 'success' | 'error';
 
 export interface HapticsService {
@@ -136,6 +151,7 @@ export interface Services extends ServicesOptions {
   sharing: SharingService;
   clipboard: ClipboardService;
   display: DisplayService;
+  textScaling: TextScalingService;
   haptics: HapticsService;
   filePicker: FilePickerService;
   browser: BrowserService;

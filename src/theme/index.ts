@@ -6,4 +6,5 @@ export {
   type TextVariant,
   typography,
 } from './typography';
-export { createThemedStyles, useIsLargeText, useTheme } from './use-theme';
+export { useFontScale, useIsLargeText } from './use-font-scale';
+export { createThemedStyles, useTheme } from './use-theme';

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -10,8 +10,6 @@ interface Theme {
 
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
-
-const LARGE_FONT_SCALE = 1.35;
 
 function subscribeToAppearance(listener: () => void): () => void {
   const subscription = Appearance.addChangeListener(listener);
@@ -37,9 +35,4 @@ export function createThemedStyles<
   return function useStyles(): Styles {
     return useTheme().isDark ? darkStyles : lightStyles;
   };
-}
-
-/** True when the system text size is large enough that columns must stack. */
-export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }

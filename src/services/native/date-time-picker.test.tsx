@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import '../../i18n';
+import { renderComponent } from '../../../test/render-component';
 import { AndroidDateTimePicker } from './android-date-time-picker';
 import { IosDateTimePicker } from './ios-date-time-picker';
 
@@ -99,9 +99,9 @@ describe('AndroidDateTimePicker', () => {
 });
 
 describe('IosDateTimePicker', () => {
-  function renderAndSelect(value: Date) {
+  async function renderAndSelect(value: Date) {
     const props = createProps();
-    render(
+    await renderComponent(
       <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
         <IosDateTimePicker {...props} />
       </SafeAreaInsetsContext>,
@@ -115,16 +115,16 @@ describe('IosDateTimePicker', () => {
     return props;
   }
 
-  it('confirms the selected value when Done is pressed', () => {
-    const { onConfirm } = renderAndSelect(TUESDAY);
+  it('confirms the selected value when Done is pressed', async () => {
+    const { onConfirm } = await renderAndSelect(TUESDAY);
 
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(onConfirm.mock.calls).toEqual([[TUESDAY]]);
   });
 
-  it('discards the selected value when the sheet is closed', () => {
-    const { onConfirm, onCancel } = renderAndSelect(TUESDAY);
+  it('discards the selected value when the sheet is closed', async () => {
+    const { onConfirm, onCancel } = await renderAndSelect(TUESDAY);
 
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 

@@ -15,6 +15,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createSecureStorage } from './secure-storage';
 import { sharing } from './sharing';
+import { textScaling } from './text-scaling';
 
 export function createNativeServices({
   apiUrl,
@@ -31,6 +32,7 @@ export function createNativeServices({
     sharing,
     clipboard,
     display: createDisplay(reportError),
+    textScaling,
     haptics,
     filePicker,
     browser,

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
 import { Icon, type IconName, PressableScale, Text } from '../../../components';
-import { type ColorName, radii, spacing, useTheme } from '../../../theme';
+import {
+  type ColorName,
+  radii,
+  spacing,
+  useFontScale,
+  useTheme,
+} from '../../../theme';
 import type { OpenPhase } from '../hooks/use-open-gate';
 import { ButtonHalo, HALO_WIDTH, ProgressArc } from './button-halo';
 
@@ -85,7 +91,7 @@ export function OpenGateButton(props: OpenGateButtonProps): ReactElement {
   const { phase, gateName, isOffline, onPress } = props;
   const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const size =
     OPEN_BUTTON_SIZE * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
   const appearance = getAppearance(props);

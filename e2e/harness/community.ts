@@ -4,7 +4,12 @@ import type { SimulatedController } from '../../controller/dev/simulated-control
 import type { paths } from '../../src/api/schema.js';
 import { getData } from './api.js';
 import type { TestServer } from './server.js';
-import { createUser, type TestUser, type UserDetails } from './users.js';
+import {
+  createUser,
+  type TestSession,
+  type TestUser,
+  type UserDetails,
+} from './users.js';
 
 const DEFAULT_PASS_DURATION_MS = 24 * 60 * 60 * 1000;
 const SHORTEST_OPEN_SECONDS = 3;
@@ -81,7 +86,7 @@ export async function pairController(
 }
 
 export function createGuestPass(
-  host: TestUser,
+  host: TestSession,
   overrides: Partial<GuestPassInput> = {},
 ): Promise<GuestPass> {
   const expiresAt = new Date(

@@ -10,6 +10,7 @@ import {
   type TestMember,
 } from './community.js';
 import { createTestDatabase, type TestDatabase } from './database.js';
+import { NetworkConditions } from './network.js';
 import { servePreview } from './preview.js';
 import { startTestServer, type TestServer } from './server.js';
 import { signInPage } from './sign-in.js';
@@ -33,6 +34,8 @@ interface TestFixtures {
   startController: (serverUrl?: string) => Promise<SimulatedController>;
   /** Signs `page` in through the app's screens, with the emailed code. */
   signIn: (user: { email: string }) => Promise<void>;
+  /** Disconnects `page` from the server, or suspends or fails its requests. */
+  network: NetworkConditions;
   /** Opens a page with its own storage, signed in as `user` when one is given. */
   openPage: (user?: { email: string }) => Promise<Page>;
 }
@@ -119,6 +122,9 @@ export const test = base.extend<TestFixtures, { previewUrl: string }>({
 
   signIn: ({ page, server }, provide) =>
     provide(({ email }) => signInPage(page, server.inbox, email)),
+
+  network: ({ page, server }, provide) =>
+    provide(new NetworkConditions(page, server.url)),
 
   openPage: async ({ browser, server }, provide) => {
     const pages: Page[] = [];

@@ -6,16 +6,18 @@ export interface UserDetails {
   name: string;
 }
 
-export interface TestUser extends UserDetails {
+export interface TestSession {
   sessionToken: string;
   api: Api;
 }
 
-/** Signs in through the API with the emailed code, and sets the name. */
-export async function createUser(
+export type TestUser = UserDetails & TestSession;
+
+/** Signs in through the API with the emailed code. */
+export async function createSession(
   server: TestServer,
-  { email, name }: UserDetails,
-): Promise<TestUser> {
+  email: string,
+): Promise<TestSession> {
   const publicApi = createApi(server.url);
   const signInCode = await server.inbox.receiveSignInCode(email, () =>
     getData(publicApi.POST('/auth/code', { body: { email } })),
@@ -23,7 +25,14 @@ export async function createUser(
   const { sessionToken } = await getData(
     publicApi.POST('/auth/verify', { body: { email, signInCode } }),
   );
-  const api = createApi(server.url, sessionToken);
-  await getData(api.PATCH('/me', { body: { name } }));
-  return { email, name, sessionToken, api };
+  return { sessionToken, api: createApi(server.url, sessionToken) };
+}
+
+export async function createUser(
+  server: TestServer,
+  { email, name }: UserDetails,
+): Promise<TestUser> {
+  const session = await createSession(server, email);
+  await getData(session.api.PATCH('/me', { body: { name } }));
+  return { email, name, ...session };
 }

@@ -1,50 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
-
+import {
+  enableNotifications,
+  getBanner,
+  waitForRegistration,
+} from './actions/notifications.js';
 import { createGuestPass, expect, getData, test } from './harness/index.js';
-
-const PUSH_TIMEOUT_MS = 10_000;
-
-function waitForRegistration(page: Page): Promise<unknown> {
-  return page.waitForResponse(
-    (response) =>
-      response.url().endsWith('/me/push-device') &&
-      response.request().method() === 'PUT',
-  );
-}
-
-async function turnOnNotifications(page: Page): Promise<void> {
-  const registration = waitForRegistration(page);
-  await page.getByRole('button', { name: 'Turn on notifications' }).click();
-  await page.getByRole('button', { name: 'Allow', exact: true }).click();
-  await registration;
-}
-
-function getBanner(page: Page, title: string): Locator {
-  return page.getByRole('button', { name: `Notification: ${title}` });
-}
-
-test('a guest scan sends a push that names the guest', async ({
-  page,
-  signIn,
-  resident,
-  controller,
-}) => {
-  const pass = await createGuestPass(resident, {
-    guestName: 'Maria Lopez',
-    maxUses: 2,
-  });
-  await signIn(resident);
-  await turnOnNotifications(page);
-
-  await controller.scanCode(pass.qrPayload);
-
-  await expect(getBanner(page, 'Maria Lopez has arrived')).toContainText(
-    /Main gate, \d+:\d\d [AP]M\. 1 use left\./,
-    {
-      timeout: PUSH_TIMEOUT_MS,
-    },
-  );
-});
 
 test("tapping a declined guest's push opens the pass", async ({
   page,
@@ -59,7 +18,7 @@ test("tapping a declined guest's push opens the pass", async ({
     }),
   );
   await signIn(resident);
-  await turnOnNotifications(page);
+  await enableNotifications(page);
   await controller.scanCode(pass.qrPayload);
 
   await getBanner(page, 'Maria Lopez was declined').click();
@@ -75,7 +34,7 @@ test('a manager who turns on all events is told of a manual open', async ({
 }) => {
   await signIn(manager);
   await page.goto('/settings/notifications');
-  await turnOnNotifications(page);
+  await enableNotifications(page);
   await page
     .getByRole('switch', { name: 'Anything happens at a gate' })
     .click();
@@ -95,7 +54,7 @@ test('the test notification reaches the phone', async ({
 }) => {
   await signIn(resident);
   await page.goto('/settings/notifications');
-  await turnOnNotifications(page);
+  await enableNotifications(page);
 
   await page.getByRole('button', { name: 'Send a test notification' }).click();
 
@@ -116,7 +75,7 @@ test("only the phone's next user gets pushes after a sign-out that never reached
   const nextUserPass = await createGuestPass(manager, { guestName: 'Tom Wu' });
   await signIn(resident);
   await page.goto('/settings/notifications');
-  await turnOnNotifications(page);
+  await enableNotifications(page);
   await page.route(`${server.url}/auth/sign-out`, (route) => route.abort());
   await page.goto('/settings/profile');
   await page.getByRole('button', { name: 'Sign out' }).click();

@@ -8,15 +8,17 @@ describe('searchTimeZones', () => {
     ['Germany', 'Europe/Berlin'],
     ['São Paulo', 'America/Sao_Paulo'],
     ['Asia/Kolkata', 'Asia/Kolkata'],
-  ])('ranks first for %j the zone %s', (search, expectedId) => {
+  ])('for %j ranks %s first', (search, expectedId) => {
     expect(searchTimeZones(search, 'UTC')[0]).toBe(expectedId);
   });
 
-  it('returns both zones of a state that has two', () => {
-    expect(searchTimeZones('Texas', 'UTC')).toEqual([
-      'America/Chicago',
-      'America/Denver',
-    ]);
+  it.each([
+    ['Texas', ['America/Chicago', 'America/Denver']],
+    ['Oregon', ['America/Los_Angeles', 'America/Denver']],
+    ['Nevada', ['America/Los_Angeles', 'America/Denver']],
+    ['Arizona', ['America/Phoenix', 'America/Denver']],
+  ])('returns both zones of %s, the larger first', (state, expectedIds) => {
+    expect(searchTimeZones(state, 'UTC')).toEqual(expectedIds);
   });
 
   it("starts with the selected zone and the phone's zone for an empty search", () => {

@@ -2,15 +2,23 @@ import { IANAZone } from 'luxon';
 
 // Hermes has no Intl.supportedValuesOf, so the IANA zones are listed with their CLDR names.
 import namesAndCountries from './names-and-countries.json';
-import usStates from './us-states.json';
+// A state that spans two zones lists the zone of most of its area first.
+import idsByUsState from './us-states.json';
 
 /** At least the zone count of any one country. */
 const MAX_RESULT_COUNT = 30;
 
+const COMMON_IDS = [
+  'America/New_York',
+  'America/Chicago',
+  'America/Denver',
+  'America/Phoenix',
+  'America/Los_Angeles',
+  'America/Anchorage',
+  'Pacific/Honolulu',
+];
+
 const namesAndCountriesById: Record<string, string[]> = namesAndCountries;
-const usStatesById: Record<string, string> = usStates;
-const commonIds = Object.keys(usStatesById);
-const allIds = [...new Set([...commonIds, ...Object.keys(namesAndCountries)])];
 
 interface TimeZoneLabel {
   /** "Pacific Time" */
@@ -43,14 +51,24 @@ function splitWords(text: string): string[] {
   );
 }
 
-function matchesSearch(id: string, searchWords: string[]): boolean {
-  const { name, location } = getTimeZoneLabel(id);
-  const words = splitWords(
-    `${name} ${location} ${id} ${usStatesById[id] ?? ''}`,
-  );
+function matchesSearch(text: string, searchWords: string[]): boolean {
+  const words = splitWords(text);
   return searchWords.every((searchWord) =>
     words.some((word) => word.startsWith(searchWord)),
   );
+}
+
+function searchByUsState(searchWords: string[]): string[] {
+  return Object.entries(idsByUsState)
+    .filter(([state]) => matchesSearch(state, searchWords))
+    .flatMap(([, ids]) => ids);
+}
+
+function searchByLabel(searchWords: string[]): string[] {
+  return [...COMMON_IDS, ...Object.keys(namesAndCountries)].filter((id) => {
+    const { name, location } = getTimeZoneLabel(id);
+    return matchesSearch(`${name} ${location} ${id}`, searchWords);
+  });
 }
 
 /**
@@ -60,10 +78,13 @@ function matchesSearch(id: string, searchWords: string[]): boolean {
 export function searchTimeZones(search: string, selectedId: string): string[] {
   const searchWords = splitWords(search);
   if (searchWords.length === 0) {
-    return [...new Set([selectedId, getDeviceTimeZone(), ...commonIds])];
+    return [...new Set([selectedId, getDeviceTimeZone(), ...COMMON_IDS])];
   }
-  return allIds
-    .filter((id) => matchesSearch(id, searchWords))
+  const ids = new Set([
+    ...searchByUsState(searchWords),
+    ...searchByLabel(searchWords),
+  ]);
+  return [...ids]
     .slice(0, MAX_RESULT_COUNT)
     .filter((id) => IANAZone.create(id).isValid);
 }

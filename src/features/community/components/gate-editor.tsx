@@ -10,6 +10,7 @@ import {
   useUnpairController,
   useUpdateGate,
 } from '../hooks/use-gate-mutations';
+import { RECORD_RESET_OPTIONS } from '../record-form';
 import { gateFormSchema } from '../schemas';
 import { ControllerSection } from './controller-section';
 import { DestructiveRow } from './destructive-row';
@@ -48,7 +49,8 @@ export function GateEditor({ gate, deletion }: GateEditorProps): ReactElement {
   const update = useUpdateGate(gate.id);
   const form = useForm({
     resolver: zodResolver(gateFormSchema),
-    defaultValues: { name: gate.name, openSeconds: gate.openSeconds },
+    values: { name: gate.name, openSeconds: gate.openSeconds },
+    resetOptions: RECORD_RESET_OPTIONS,
   });
 
   return (

@@ -15,11 +15,12 @@ import {
   UnsavedChangesGuard,
 } from '../../../components';
 import { useServices } from '../../../services';
+import { pickDirtyValues } from '../record-form';
 
 interface SettingsFormProps<Values extends FieldValues> {
   title: string;
   form: UseFormReturn<Values>;
-  /** Receives the edited fields only, so that a concurrent change to another field is kept. */
+  /** Receives the edited fields only. */
   update: {
     error: Error | null;
     isPending: boolean;
@@ -28,7 +29,7 @@ interface SettingsFormProps<Values extends FieldValues> {
       callbacks: { onSuccess: () => void },
     ) => void;
   };
-  /** Lets the screen close without asking, since its edits can no longer be saved. */
+  /** Disables the unsaved-changes guard, since the edits can no longer be saved. */
   isRecordDeleted?: boolean;
   children: ReactNode;
 }
@@ -47,15 +48,15 @@ export function SettingsForm<Values extends FieldValues>({
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
 
   function saveChanges(values: Values): void {
-    const changes = Object.fromEntries(
-      Object.entries(values).filter(([name]) => name in dirtyFields),
-    ) as Partial<Values>;
-    const submittedInput = { ...form.getValues() };
+    const submittedInput = pickDirtyValues(form.getValues(), dirtyFields);
     Keyboard.dismiss();
-    update.mutate(changes, {
+    update.mutate(pickDirtyValues(values, dirtyFields), {
       onSuccess: () => {
         // An edit made during the request stays in the form as unsaved.
-        form.reset(submittedInput, { keepValues: true });
+        form.resetDefaultValues({
+          ...(form.formState.defaultValues as Values),
+          ...submittedInput,
+        });
         haptics.play('success');
         showToast({ tone: 'success', title: t('saved') });
       },

@@ -7,6 +7,8 @@ import {
 } from '../../../../dev/fake-api/records';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
+const ACCOUNT_REFETCH_INTERVAL_MS = 60_000;
+
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 function renderSettings(api = new FakeApi({ role: 'manager' })): Promise<App> {
@@ -36,6 +38,60 @@ describe('CommunitySettingsScreen', () => {
     });
   });
 
+  it("shows another manager's change when it opens", async () => {
+    const api = new FakeApi({ role: 'manager' });
+    const { user } = await renderApp({ api, url: '/settings' });
+    api.state.membership.community.maxPassUses = 10;
+
+    await user.press(screen.getByText('Community settings'));
+    await advanceTime(10);
+
+    expect(screen.getByLabelText('Maximum uses')).toHaveDisplayValue('10');
+  });
+
+  it("merges another manager's change into the unedited fields", async () => {
+    const { api, user } = await renderSettings();
+    await user.paste(screen.getByLabelText('Community name'), 'Oak Hollow');
+
+    Object.assign(api.state.membership.community, {
+      name: 'Elm Park',
+      maxPassUses: 10,
+    });
+    await advanceTime(ACCOUNT_REFETCH_INTERVAL_MS);
+
+    expect(screen.getByLabelText('Maximum uses')).toHaveDisplayValue('10');
+    expect(screen.getByLabelText('Community name')).toHaveDisplayValue(
+      'Oak Hollow',
+    );
+  });
+
+  it('does not send a field that another manager changed', async () => {
+    const app = await renderSettings();
+    await app.user.paste(screen.getByLabelText('Community name'), 'Oak Hollow');
+    app.api.state.membership.community.maxPassUses = 10;
+    await advanceTime(ACCOUNT_REFETCH_INTERVAL_MS);
+
+    await pressSave(app);
+
+    expect(app.api.getRequests('PATCH /community')[0]?.body).toEqual({
+      name: 'Oak Hollow',
+    });
+  });
+
+  it("hides Save when the refetch after a save includes another manager's change", async () => {
+    const app = await renderSettings();
+    await app.user.paste(
+      screen.getByLabelText('Community name'),
+      'Oak Hollow ',
+    );
+    app.api.state.membership.community.maxPassUses = 10;
+
+    await pressSave(app);
+
+    expect(screen.getByLabelText('Maximum uses')).toHaveDisplayValue('10');
+    expect(screen.queryByText('Save changes')).toBeNull();
+  });
+
   it('hides Save once the change is saved', async () => {
     const app = await renderSettings();
 
@@ -46,7 +102,7 @@ describe('CommunitySettingsScreen', () => {
     expect(screen.queryByText('Save changes')).toBeNull();
   });
 
-  it('sends with the next save an edit made during a request', async () => {
+  it('sends an edit made during a request with the next save', async () => {
     const app = await renderSettings();
     app.api.delayOperation('PATCH /community', 2_000);
     await app.user.paste(screen.getByLabelText('Community name'), 'Oak Hollow');
@@ -74,7 +130,7 @@ describe('CommunitySettingsScreen', () => {
     );
   });
 
-  it('says so when no time zone matches', async () => {
+  it('shows the no-match state of the time zone search', async () => {
     const { user } = await renderSettings();
 
     await user.press(screen.getByLabelText(/^Time zone: Pacific Time/));
@@ -139,7 +195,7 @@ describe('CommunitySettingsScreen', () => {
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   });
 
-  it('asks before leaving with an unsaved edit', async () => {
+  it('requires a confirmation to leave with an unsaved edit', async () => {
     const { user } = await renderSettings();
     await user.paste(screen.getByLabelText('Community name'), 'Oak Hollow');
 
@@ -148,7 +204,7 @@ describe('CommunitySettingsScreen', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('explains that a community with other members cannot be deleted', async () => {
+  it('shows community_not_empty in the deletion sheet', async () => {
     const app = await renderSettings();
     app.api.failOperation('DELETE /community', {
       status: 409,

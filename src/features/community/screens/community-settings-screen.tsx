@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ import {
   useDeleteCommunity,
   useUpdateCommunity,
 } from '../hooks/use-community-mutations';
+import { RECORD_RESET_OPTIONS } from '../record-form';
 import { communitySettingsFormSchema, PASS_USES_RANGE } from '../schemas';
 
 export function CommunitySettingsScreen(): ReactElement {
@@ -34,15 +35,19 @@ export function CommunitySettingsScreen(): ReactElement {
     community;
   const form = useForm({
     resolver: zodResolver(communitySettingsFormSchema),
-    defaultValues: {
+    values: {
       name,
       timezone,
       defaultPassHours,
       maxPassUses,
       residentsSeeAll,
     },
+    resetOptions: RECORD_RESET_OPTIONS,
   });
   const { control } = form;
+
+  // The cached account may predate another manager's change.
+  useEffect(() => void refreshAccount(), [refreshAccount]);
 
   useSuccessEffect(deletion, () => {
     showToast({ tone: 'success', title: t('settings.delete.done') });

@@ -4,6 +4,9 @@ import { FakeApi } from '../../../../dev/fake-api';
 import { createGate, createId } from '../../../../dev/fake-api/records';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
+/** Longer than the interval at which the gates are refetched. */
+const REFETCH_WAIT_MS = 5_100;
+
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 function renderGate(gate = createGate()): Promise<App> {
@@ -31,6 +34,29 @@ describe('GateScreen', () => {
     await pressSave(app);
 
     expect(screen.getByRole('heading', { name: 'North gate' })).toBeVisible();
+  });
+
+  it("merges another manager's change into the unedited fields", async () => {
+    const gate = createGate();
+    const { user } = await renderGate(gate);
+    await user.paste(screen.getByLabelText('Gate name'), 'North gate');
+
+    Object.assign(gate, { name: 'South gate', openSeconds: 20 });
+    await advanceTime(REFETCH_WAIT_MS);
+
+    expect(screen.getByLabelText('Open duration')).toHaveDisplayValue('20');
+    expect(screen.getByLabelText('Gate name')).toHaveDisplayValue('North gate');
+  });
+
+  it('sends only the edited field', async () => {
+    const app = await renderGate();
+
+    await app.user.paste(screen.getByLabelText('Gate name'), 'North gate');
+    await pressSave(app);
+
+    expect(app.api.getRequests('PATCH /gates/{gateId}')[0]?.body).toEqual({
+      name: 'North gate',
+    });
   });
 
   it.each(['3', '60'])('saves openSeconds %s', async (text) => {
@@ -93,11 +119,11 @@ describe('GateScreen', () => {
     expect(app.router.getPathname()).toBe('/settings');
   });
 
-  it('says so when another manager deletes the gate', async () => {
+  it('shows the not-found state when another manager deletes the gate', async () => {
     const { api } = await renderGate();
 
     api.state.gates = [];
-    await advanceTime(5_100);
+    await advanceTime(REFETCH_WAIT_MS);
 
     expect(screen.getByText('Gate not found')).toBeVisible();
   });

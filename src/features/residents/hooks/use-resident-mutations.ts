@@ -68,9 +68,12 @@ export function useResendExpiredInvites(): Mutation<{ resentCount: number }> {
   });
 }
 
-export function useUpdateResident(
-  membershipId: string,
-): Mutation<Resident, BodyOf<'/residents/{membershipId}', 'patch'>> {
+export type ResidentUpdate = Mutation<
+  Resident,
+  BodyOf<'/residents/{membershipId}', 'patch'>
+>;
+
+export function useUpdateResident(membershipId: string): ResidentUpdate {
   const api = useApi();
   return useMutation({
     mutationFn: (body) =>

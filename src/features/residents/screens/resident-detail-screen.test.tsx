@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { createId } from '../../../../dev/fake-api/records';
@@ -82,6 +82,35 @@ describe('a member', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Unit 23 · Resident')).toBeOnTheScreen();
+  });
+
+  it('keeps a concurrent role change when only the unit is edited', async () => {
+    const resident = createResident({ role: 'manager' });
+    const { user, pressButton } = await renderDetail(resident);
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+    resident.role = 'resident';
+
+    await pressButton('Save');
+
+    expect(resident).toMatchObject({ unit: '23', role: 'resident' });
+  });
+
+  it('merges a refetched change into the unedited fields of the editor', async () => {
+    const resident = createResident();
+    const { user, services, pressButton } = await renderDetail(resident);
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+
+    Object.assign(resident, { unit: '24', role: 'manager' });
+    // Reconnecting refetches the member.
+    act(() => services.network.setConnected(false));
+    act(() => services.network.setConnected(true));
+
+    expect(
+      await screen.findByRole('radio', { name: /^Manager/, checked: true }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Unit')).toHaveDisplayValue('23');
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler, Request } from 'express';
-import { isConnectionError } from '../db/errors.js';
+import { isConnectionError, isForeignKeyViolation } from '../db/errors.js';
 import type { Logger } from '../logger.js';
 import { ApiError } from './api-error.js';
 
@@ -51,6 +51,13 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(
       'service_unavailable',
       'no database connection is available',
+    );
+  }
+  // Handlers check every id before writing, so only a concurrent deletion causes this.
+  if (isForeignKeyViolation(error)) {
+    return new ApiError(
+      'not_found',
+      'a record that the request references was deleted',
     );
   }
   const { status = 500, type = 'invalid URL', limit } = error as HttpError;

@@ -1,9 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import {
   gateEvents,
-  guestPasses,
   memberships,
+  sessions,
   signInCodes,
   users,
   type Membership,
@@ -14,69 +14,62 @@ import {
   countOtherMembers,
   deleteCommunityRecords,
 } from '../communities/delete-community.js';
+import { prepareMembershipDeletion } from '../communities/prepare-membership-deletion.js';
 import {
   assertNotLastManager,
   lockCommunity,
 } from '../memberships/last-manager.js';
+import { lockUser } from '../users/lock-user.js';
 
 /**
  * Deletes the user and anonymizes their events. Foreign keys cascade to their
- * sessions, devices, preferences and passes.
+ * devices, preferences and passes.
  */
 export async function deleteAccount(
   { db }: Context,
   user: User,
 ): Promise<void> {
   await db.transaction(async (transaction) => {
-    // A fixed lock order keeps two deletions from deadlocking.
-    const currentMemberships = await transaction
-      .select()
-      .from(memberships)
-      .where(
-        and(
-          eq(memberships.userId, user.id),
-          inArray(memberships.status, ['active', 'suspended']),
-        ),
-      )
-      .orderBy(memberships.communityId);
-    for (const { communityId } of currentMemberships) {
-      await lockCommunity(transaction, communityId);
-    }
-    // A granted scan locks the pass before the user and the community; a denied
-    // one key-share locks it after them. This mode blocks only the first kind,
-    // so neither can deadlock with the statements below.
-    await transaction
-      .select({ id: guestPasses.id })
-      .from(guestPasses)
-      .where(eq(guestPasses.createdBy, user.id))
-      .for('no key update');
-
+    // Invites hold the email address without a foreign key.
+    const isOwnMembership = eq(memberships.email, user.email);
+    await lockUser(transaction, user.id);
+    await lockCommunities(transaction, isOwnMembership);
+    const ownMemberships = await prepareMembershipDeletion(
+      transaction,
+      isOwnMembership,
+    );
+    const currentMemberships = ownMemberships.filter(
+      ({ status }) => status === 'active' || status === 'suspended',
+    );
     for (const membership of currentMemberships) {
       await leaveCommunity(transaction, membership);
     }
 
-    // The lock keeps a new event of the user from following the update.
-    await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, user.id))
-      .for('update');
-    // All references are cleared at once. PostgreSQL rechecks every foreign key
-    // of a row updated twice in a transaction, which fails midway in a cascade.
-    await transaction
-      .update(gateEvents)
-      .set({ actorUserId: null, membershipId: null, passId: null, unit: null })
-      .where(eq(gateEvents.actorUserId, user.id));
-
-    // Invites and sign-in codes hold the email address without a foreign key.
-    await transaction
-      .delete(memberships)
-      .where(eq(memberships.email, user.email));
+    // A device registration locks its session and then the user, so the sessions
+    // are deleted before anonymizeEvents blocks references to the user.
+    await transaction.delete(sessions).where(eq(sessions.userId, user.id));
+    await anonymizeEvents(transaction, user.id);
+    await transaction.delete(memberships).where(isOwnMembership);
     await transaction
       .delete(signInCodes)
       .where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, user.id));
   });
+}
+
+/** Locks the communities in id order, so that two deletions cannot deadlock. */
+async function lockCommunities(
+  transaction: Queryable,
+  membershipCondition: SQL,
+): Promise<void> {
+  const rows = await transaction
+    .select({ communityId: memberships.communityId })
+    .from(memberships)
+    .where(membershipCondition)
+    .orderBy(memberships.communityId);
+  for (const { communityId } of rows) {
+    await lockCommunity(transaction, communityId);
+  }
 }
 
 /** Deletes the community if no other member remains; throws last_manager if no manager would. */
@@ -89,4 +82,22 @@ async function leaveCommunity(
   } else {
     await assertNotLastManager(transaction, membership);
   }
+}
+
+async function anonymizeEvents(
+  transaction: Queryable,
+  userId: string,
+): Promise<void> {
+  // This stronger lock keeps a new event of the user from following the update.
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
+  // All references are cleared at once. PostgreSQL rechecks every foreign key
+  // of a row updated twice in a transaction, which fails midway in a cascade.
+  await transaction
+    .update(gateEvents)
+    .set({ actorUserId: null, membershipId: null, passId: null, unit: null })
+    .where(eq(gateEvents.actorUserId, userId));
 }

@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/prepared-query.js';
 import {
   communities,
@@ -53,4 +54,27 @@ export async function getActiveMembership(
     'not_a_member',
     'the caller has no active membership in the community',
   );
+}
+
+/**
+ * Serializes one member's changes with each other and with the membership's
+ * suspension, removal or deletion, until `transaction` ends.
+ */
+export async function lockActiveMembership(
+  transaction: Queryable,
+  membershipId: string,
+): Promise<void> {
+  const rows = await transaction
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(
+      and(eq(memberships.id, membershipId), eq(memberships.status, 'active')),
+    )
+    .for('no key update');
+  if (rows.length === 0) {
+    throw new ApiError(
+      'not_a_member',
+      `membership ${membershipId} is no longer active`,
+    );
+  }
 }

@@ -15,6 +15,7 @@ import {
   refundRateLimit,
   type RateLimit,
 } from '../../http/rate-limit.js';
+import { lockUser } from '../users/lock-user.js';
 import type { createCommunitySchema } from './schemas.js';
 
 const CREATION_LIMIT: RateLimit = {
@@ -34,29 +35,32 @@ export async function createCommunity(
   const isNewId = (await db.$count(communities, eq(communities.id, id))) === 0;
   if (isNewId) {
     await consumeRateLimit(db, CREATION_LIMIT, user.id);
-    const isInserted = await insertCommunity(context, user, id, fields);
-    if (!isInserted) {
-      await refundRateLimit(db, CREATION_LIMIT, user.id);
+    const community = await insertCommunity(context, user, id, fields);
+    if (community) {
+      return community;
     }
+    await refundRateLimit(db, CREATION_LIMIT, user.id);
   }
   return getManagedCommunity(context, user, id);
 }
 
-/** Makes `user` the manager. Returns false when a concurrent request inserted `id` first. */
+/** Makes `user` the manager. Returns undefined when a concurrent request inserted `id` first. */
 function insertCommunity(
   { db, clock }: Context,
   user: User,
   id: string,
   { name, timezone, unit = '' }: Omit<CommunityInput, 'id'>,
-): Promise<boolean> {
+): Promise<Community | undefined> {
   const now = clock.getNow();
   return db.transaction(async (transaction) => {
-    const inserted = await transaction
+    await lockUser(transaction, user.id);
+    const [community] = await transaction
       .insert(communities)
       .values({ id, name, timezone, createdAt: now })
-      .onConflictDoNothing({ target: communities.id });
-    if (inserted.rowCount === 0) {
-      return false;
+      .onConflictDoNothing({ target: communities.id })
+      .returning();
+    if (!community) {
+      return undefined;
     }
     await transaction.insert(memberships).values({
       communityId: id,
@@ -68,7 +72,7 @@ function insertCommunity(
       invitedAt: now,
       joinedAt: now,
     });
-    return true;
+    return community;
   });
 }
 

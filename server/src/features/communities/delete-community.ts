@@ -1,15 +1,15 @@
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import {
   communities,
   formerMembers,
-  guestPasses,
   memberships,
   type Membership,
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { lockCommunity } from '../memberships/last-manager.js';
+import { prepareMembershipDeletion } from './prepare-membership-deletion.js';
 
 export async function deleteCommunity(
   { db }: Context,
@@ -36,18 +36,20 @@ export async function countOtherMembers(
   transaction: Queryable,
   { id, communityId }: Membership,
 ): Promise<number> {
-  const otherMemberships = await transaction
-    .select({ status: memberships.status })
+  const isInCommunity = eq(memberships.communityId, communityId);
+  await transaction
+    .select({ id: memberships.id })
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.communityId, communityId),
-        ne(memberships.id, id),
-        ne(memberships.status, 'removed'),
-      ),
-    )
+    .where(and(isInCommunity, eq(memberships.status, 'invited')))
     .for('no key update');
-  return otherMemberships.filter(({ status }) => status !== 'invited').length;
+  return transaction.$count(
+    memberships,
+    and(
+      isInCommunity,
+      ne(memberships.id, id),
+      inArray(memberships.status, ['active', 'suspended']),
+    ),
+  );
 }
 
 /** Foreign keys cascade to the community's memberships, gates, passes and events. */
@@ -70,17 +72,9 @@ export async function deleteCommunityRecords(
         ),
     )
     .onConflictDoNothing();
-  // A granted scan locks its pass and then the community. The cascade would
-  // take the same locks in the opposite order and deadlock with it.
-  await transaction
-    .select({ id: guestPasses.id })
-    .from(guestPasses)
-    .where(
-      and(
-        eq(guestPasses.communityId, communityId),
-        eq(guestPasses.status, 'active'),
-      ),
-    )
-    .for('no key update');
+  await prepareMembershipDeletion(
+    transaction,
+    eq(memberships.communityId, communityId),
+  );
   await transaction.delete(communities).where(eq(communities.id, communityId));
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { getOnlyRow } from '../../db/rows.js';
 import { communities, type Community } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
+import { requireRecord } from '../../http/api-error.js';
 import type { updateCommunitySchema } from './schemas.js';
 
 export async function updateCommunity(
@@ -13,11 +13,10 @@ export async function updateCommunity(
   if (Object.keys(changes).length === 0) {
     return community;
   }
-  return getOnlyRow(
-    await db
-      .update(communities)
-      .set(changes)
-      .where(eq(communities.id, community.id))
-      .returning(),
-  );
+  const [updated] = await db
+    .update(communities)
+    .set(changes)
+    .where(eq(communities.id, community.id))
+    .returning();
+  return requireRecord(updated, `community ${community.id}`);
 }

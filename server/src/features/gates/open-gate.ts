@@ -4,12 +4,15 @@ import {
   sendNotification,
   type NotificationListener,
 } from '../../db/notifications.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { openCommands } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ResponseOf } from '../../http/add-route.js';
 import { ApiError } from '../../http/api-error.js';
-import type { ActiveMembership } from '../auth/active-membership.js';
+import {
+  lockActiveMembership,
+  type ActiveMembership,
+} from '../auth/active-membership.js';
+import { lockUser } from '../users/lock-user.js';
 import { getGate } from './list-gates.js';
 import { checkOpenRateLimits } from './open-rate-limit.js';
 import type { openCommandSchema } from './schemas.js';
@@ -52,6 +55,8 @@ export async function openGate(
   const settlement = subscribeToSettlement(listener, commandId);
   try {
     await db.transaction(async (transaction) => {
+      await lockUser(transaction, membership.userId);
+      await lockActiveMembership(transaction, membership.id);
       await checkOpenRateLimits(transaction, membership.userId, now);
       await transaction.insert(openCommands).values({
         id: commandId,
@@ -105,12 +110,16 @@ async function getAcknowledgedCommand(
 ): Promise<ResponseOf<typeof openCommandSchema>> {
   const { id, gateId, userId, membershipId, state, createdAt, ackAt } =
     openCommands;
-  const command = getOnlyRow(
-    await db
-      .select({ id, gateId, userId, membershipId, state, createdAt, ackAt })
-      .from(openCommands)
-      .where(eq(openCommands.id, commandId)),
-  );
+  const [command] = await db
+    .select({ id, gateId, userId, membershipId, state, createdAt, ackAt })
+    .from(openCommands)
+    .where(eq(openCommands.id, commandId));
+  if (!command) {
+    throw new ApiError(
+      'not_a_member',
+      `the membership that sent command ${commandId} was deleted`,
+    );
+  }
   if (command.state === 'failed') {
     throw new ApiError(
       'command_failed',

@@ -1,7 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 import { HOUR_MS, SECOND_MS } from '../../clock.js';
 import type { Queryable } from '../../db/database.js';
-import { openCommands, users } from '../../db/schema/index.js';
+import { openCommands } from '../../db/schema/index.js';
 import { createRateLimitError, type RateLimit } from '../../http/rate-limit.js';
 
 const HOURLY_LIMIT: RateLimit = {
@@ -16,19 +16,14 @@ const COOLDOWN_LIMIT: RateLimit = {
 };
 
 /**
- * Throws rate_limited unless the user may send another command. It locks the
- * user's row until `transaction` ends, which serializes concurrent opens.
+ * Throws rate_limited unless the user may send another command. `transaction`
+ * must hold the user's lock, which serializes concurrent opens.
  */
 export async function checkOpenRateLimits(
   transaction: Queryable,
   userId: string,
   now: Date,
 ): Promise<void> {
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
   const recentCommands = await transaction
     .select({ createdAt: openCommands.createdAt })
     .from(openCommands)

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Queryable } from '../../db/database.js';
-import { guestPasses, memberships } from '../../db/schema/index.js';
+import { guestPasses } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { generateScanToken } from '../../secrets.js';
-import type { ActiveMembership } from '../auth/active-membership.js';
+import {
+  lockActiveMembership,
+  type ActiveMembership,
+} from '../auth/active-membership.js';
 import { getGuestPass } from './get-guest-pass.js';
 import { checkPassWindow, checkUseLimit } from './pass-limits.js';
 import { hasPassStatus } from './pass-rules.js';
@@ -70,24 +72,4 @@ export async function createGuestPass(
     }
   });
   return getGuestPass(context, membership, id);
-}
-
-/** Serializes one member's creations with each other and with the member's removal. */
-async function lockActiveMembership(
-  transaction: Queryable,
-  membershipId: string,
-): Promise<void> {
-  const rows = await transaction
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(
-      and(eq(memberships.id, membershipId), eq(memberships.status, 'active')),
-    )
-    .for('no key update');
-  if (rows.length === 0) {
-    throw new ApiError(
-      'not_a_member',
-      `membership ${membershipId} is no longer active`,
-    );
-  }
 }

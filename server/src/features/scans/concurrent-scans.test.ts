@@ -1,18 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestCommunity, createTestGate } from '../../../test/fixtures.js';
+import { waitForBlockedQueries } from '../../../test/locks.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { addMilliseconds, HOUR_MS } from '../../clock.js';
 import { guestPasses, users } from '../../db/schema/index.js';
 
 const server = useTestServer();
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 /**
  * Holds the pass's row lock until both requests have read the pass and are
@@ -26,9 +20,9 @@ async function raceRequests(passId, sendFirst, sendSecond) {
       .where(eq(guestPasses.id, passId))
       .for('no key update');
     const first = Promise.resolve(sendFirst());
-    await expect.poll(countBlockedQueries).toBe(1);
+    await waitForBlockedQueries(server, 1);
     const second = Promise.resolve(sendSecond());
-    await expect.poll(countBlockedQueries).toBe(2);
+    await waitForBlockedQueries(server, 2);
     return [first, second];
   });
   return Promise.all(pendingResponses);
@@ -148,7 +142,7 @@ describe("a denied scan that races its host's account deletion", () => {
     const { pendingScan } = await server.db.transaction(async (transaction) => {
       await transaction.delete(users).where(eq(users.id, resident.user.id));
       const pendingScan = controller.validateScan(pass.qrPayload);
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitForBlockedQueries(server, 1);
       return { pendingScan };
     });
 

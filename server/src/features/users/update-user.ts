@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { getOnlyRow } from '../../db/rows.js';
 import { users, type User } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
+import { lockUser } from './lock-user.js';
 import type { updateUserSchema } from './schemas.js';
 
 export async function updateUser(
@@ -14,11 +15,14 @@ export async function updateUser(
     return user;
   }
   const { name, phone } = changes;
-  return getOnlyRow(
-    await db
-      .update(users)
-      .set({ name, phone: phone === '' ? null : phone })
-      .where(eq(users.id, user.id))
-      .returning(),
-  );
+  return db.transaction(async (transaction) => {
+    await lockUser(transaction, user.id);
+    return getOnlyRow(
+      await transaction
+        .update(users)
+        .set({ name, phone: phone === '' ? null : phone })
+        .where(eq(users.id, user.id))
+        .returning(),
+    );
+  });
 }

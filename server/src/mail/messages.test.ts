@@ -14,7 +14,7 @@ const invite = {
 };
 
 it.each(['subject', 'text', 'html'] as const)(
-  'puts the sign-in code in the %s',
+  'includes the sign-in code in the %s',
   (part) => {
     const mail = renderSignInCodeMail({ ...recipient, signInCode: '048213' });
 

@@ -23,7 +23,7 @@ it('delivers the subject, text and HTML over SMTP', async () => {
   expect(await sendThroughSink(mail)).toEqual([mail]);
 });
 
-it('keeps a line break in the subject from starting a header', async () => {
+it('replaces a line break in the subject, which would start a header', async () => {
   const receivedMails = await sendThroughSink({
     ...mail,
     subject: 'Cedar\r\nBcc: sam@example.org',

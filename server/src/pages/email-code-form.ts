@@ -14,7 +14,7 @@ type EmailCodeInput = z.output<typeof verifyCodeSchema>;
 
 interface EmailCodeFlow {
   templateName: string;
-  /** Verifies the code and responds. A refusal that it throws appears in the form. */
+  /** Verifies the code and responds. An ApiError that it throws is shown in the form. */
   submitCode(
     input: EmailCodeInput,
     request: Request,
@@ -100,7 +100,7 @@ function getErrorText(error: ApiError, intent: Intent): string {
     case 'invalid_code':
       return "That code didn't match, or has expired. Try again, or send a new one.";
     case 'rate_limited':
-      return `Too many tries. Try again in ${formatRetryDelay(error.options.retryAfterSeconds)}.`;
+      return `Too many attempts. Try again in ${formatRetryDelay(error.options.retryAfterSeconds)}.`;
     case 'mail_unavailable':
       return "We couldn't send the email. Try again in a few minutes.";
     default:
@@ -109,7 +109,7 @@ function getErrorText(error: ApiError, intent: Intent): string {
 }
 
 function formatRetryDelay(retryAfterSeconds = 1): string {
-  const minutes = Math.ceil(retryAfterSeconds / 60);
-  const delay = minutes > 60 ? { hours: Math.ceil(minutes / 60) } : { minutes };
+  const minuteCount = Math.ceil(retryAfterSeconds / 60);
+  const delay = minuteCount > 60 ? { hours: Math.ceil(minuteCount / 60) } : { minutes: minuteCount };
   return Duration.fromObject(delay, { locale: 'en-US' }).toHuman();
 }

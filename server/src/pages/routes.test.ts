@@ -38,19 +38,19 @@ it('lets webmail on another origin load the logo', async () => {
     .expect('Cross-Origin-Resource-Policy', 'cross-origin');
 });
 
-it('answers a browser with a page for an unknown path', async () => {
+it('responds to a browser with HTML for an unknown path', async () => {
   const response = await getPage('/missing').expect(404);
 
   expect(response.text).toContain('nothing here');
 });
 
-it('answers an API client with problem+json for an unknown path', async () => {
+it('responds to an API client with problem+json for an unknown path', async () => {
   const response = await server.anonymous.get('/missing');
 
   expect(response.body).toMatchObject({ status: 404, errorCode: 'not_found' });
 });
 
-it('answers a browser with a page for a malformed URL', async () => {
+it('responds to a browser with HTML for a malformed URL', async () => {
   const response = await getPage('/p/%E0%A4').expect(400);
 
   expect(response.text).toContain('opened the whole link');

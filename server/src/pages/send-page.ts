@@ -4,7 +4,7 @@ import { renderTemplate } from './templates.js';
 export type Tone =
   'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
-/** A page that consists of one statement. `icon` names a path in views/partials/icon.eta. */
+/** A page with a heading, a paragraph and an optional link. `icon` names a path in views/partials/icon.eta. */
 export interface MessagePage {
   icon: string;
   tone: Tone;

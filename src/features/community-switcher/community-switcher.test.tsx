@@ -99,6 +99,18 @@ describe('CommunitySwitcher', () => {
     );
   });
 
+  it('removes an invite that the manager cancelled before Accept', async () => {
+    const { api, user } = await openSwitcher({ status: 'invited' });
+    api.state.memberships = [api.state.membership];
+
+    await user.press(
+      screen.getByRole('button', { name: 'Accept the invite to Lakeview' }),
+    );
+    await advanceTime(100);
+
+    expect(screen.queryByText('Lakeview')).toBeNull();
+  });
+
   it('offers no Accept for an expired invite', async () => {
     await openSwitcher({ status: 'invited', isInviteExpired: true });
 

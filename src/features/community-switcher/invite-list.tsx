@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage, useIsOffline } from '../../api';
+import { getErrorMessage, hasErrorCode, useIsOffline } from '../../api';
 import {
   Button,
   Card,
@@ -22,6 +22,13 @@ function InviteCard({ invite }: { invite: Membership }): ReactElement {
   const isLargeText = useIsLargeText();
   const response = useRespondToInvite(invite);
   const communityName = invite.community.name;
+  // The card of an expired invite already has this error's text.
+  const isErrorRedundant =
+    invite.isInviteExpired && hasErrorCode(response.error, 'invite_expired');
+  const errorMessage =
+    response.error && !isErrorRedundant
+      ? getErrorMessage(response.error)
+      : undefined;
 
   function renderButton(action: 'accept' | 'decline'): ReactElement {
     const isBusy = response.isPending && response.variables === action;
@@ -63,9 +70,7 @@ function InviteCard({ invite }: { invite: Membership }): ReactElement {
             : 'switcher.inviteDisclosure',
         )}
       </Text>
-      <FieldError
-        message={response.error ? getErrorMessage(response.error) : undefined}
-      />
+      <FieldError message={errorMessage} />
       <View style={isLargeText ? styles.card : styles.row}>
         {renderButton('decline')}
         {!invite.isInviteExpired && renderButton('accept')}

@@ -35,5 +35,7 @@ export function useRespondToInvite(
         });
       }
     },
+    // The invite may have been cancelled, or accepted by a request that timed out.
+    onError: () => void refreshAccount(),
   });
 }

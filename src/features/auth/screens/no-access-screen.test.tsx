@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import {
@@ -57,6 +57,29 @@ describe('NoAccessScreen', () => {
 
     expect(await screen.findByText('No change yet')).toBeOnTheScreen();
   });
+
+  it('reports that Check again failed', async () => {
+    const { api, user } = await renderWithMemberships();
+    api.failOperation('GET /me', {
+      status: 503,
+      errorCode: 'service_unavailable',
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Check again' }));
+
+    expect(await screen.findByText(/unavailable right now/)).toBeOnTheScreen();
+  });
+
+  it.each(['Check again', 'I manage a community', 'Delete account'])(
+    'disables %s while offline',
+    async (name) => {
+      const { services } = await renderWithMemberships();
+
+      act(() => services.network.setConnected(false));
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
 
   it('opens the set-up for a user who manages a community', async () => {
     const { router, user } = await renderWithMemberships();

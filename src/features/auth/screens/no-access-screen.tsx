@@ -1,29 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api';
+import { useIsOffline } from '../../../api';
 import {
   Avatar,
-  Banner,
   Button,
   EmptyState,
   ListGroup,
   ListRow,
   ScreenScrollView,
   Section,
-  showToast,
   TabScreen,
   TextButton,
 } from '../../../components';
-import { useAccess, useAccount, useSession } from '../../../session';
+import { useAccess, useAccount, useRefreshAccount } from '../../../session';
 import { spacing } from '../../../theme';
 import { CommunityList } from '../../community-switcher/community-list';
 import { InviteList } from '../../community-switcher/invite-list';
-import { DeleteAccountSheet } from '../components/delete-account-sheet';
-import { SignOutSheet } from '../components/sign-out-sheet';
+import {
+  type AccountSheetName,
+  AccountSheets,
+} from '../components/account-sheets';
+import { useAccessCheck } from '../hooks/use-access-check';
 import {
   getNoAccessReason,
   NO_ACCESS_ILLUSTRATIONS,
@@ -33,11 +33,14 @@ import {
 export function NoAccessScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
-  const session = useSession();
+  const isOffline = useIsOffline();
+  const refreshAccount = useRefreshAccount();
   const { membership } = useAccess();
   const { user, memberships } = useAccount();
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount'>();
-  const check = useMutation({ mutationFn: () => session.loadAccount() });
+  const [visibleSheet, setVisibleSheet] = useState<AccountSheetName | null>(
+    null,
+  );
+  const accessCheck = useAccessCheck();
 
   const { reason, communityName } = getNoAccessReason(membership, memberships);
   const invites = memberships.filter(
@@ -47,21 +50,9 @@ export function NoAccessScreen(): ReactElement {
     ({ id, status }) => status === 'active' && id !== membership?.id,
   );
 
-  function checkAgain(): void {
-    check.mutate(undefined, {
-      onSuccess: (account) => {
-        if (
-          JSON.stringify(account.memberships) === JSON.stringify(memberships)
-        ) {
-          showToast({ tone: 'info', title: t('noAccess.unchanged') });
-        }
-      },
-    });
-  }
-
   return (
     <TabScreen offlineDetail={t('noAccess.offlineDetail')}>
-      <ScreenScrollView onRefresh={() => session.refreshAccount()}>
+      <ScreenScrollView onRefresh={refreshAccount}>
         <EmptyState
           {...NO_ACCESS_ILLUSTRATIONS[reason]}
           title={t(`noAccess.${reason}.title`)}
@@ -82,25 +73,20 @@ export function NoAccessScreen(): ReactElement {
             />
           </ListGroup>
         </Section>
-        {check.error && (
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            message={getErrorMessage(check.error)}
-          />
-        )}
         <View style={styles.actions}>
           <Button
             label={t('noAccess.checkAgain')}
             variant={invites.length > 0 ? 'secondary' : 'primary'}
             icon="refresh"
-            isBusy={check.isPending}
-            onPress={checkAgain}
+            isBusy={accessCheck.isPending}
+            isDisabled={isOffline}
+            onPress={() => accessCheck.mutate(memberships)}
           />
           {!membership && (
             <Button
               label={t('noAccess.setUpCommunity')}
               variant="secondary"
+              isDisabled={isOffline}
               onPress={() => router.push('/setup')}
             />
           )}
@@ -110,23 +96,20 @@ export function NoAccessScreen(): ReactElement {
             label={t('signOut.action')}
             size="compact"
             color="textSecondary"
-            onPress={() => setOpenSheet('signOut')}
+            onPress={() => setVisibleSheet('signOut')}
           />
           <TextButton
             label={t('deleteAccount.action')}
             size="compact"
             color="danger"
-            onPress={() => setOpenSheet('deleteAccount')}
+            isDisabled={isOffline}
+            onPress={() => setVisibleSheet('deleteAccount')}
           />
         </View>
       </ScreenScrollView>
-      <SignOutSheet
-        isVisible={openSheet === 'signOut'}
-        onClose={() => setOpenSheet(undefined)}
-      />
-      <DeleteAccountSheet
-        isVisible={openSheet === 'deleteAccount'}
-        onClose={() => setOpenSheet(undefined)}
+      <AccountSheets
+        visibleSheet={visibleSheet}
+        onClose={() => setVisibleSheet(null)}
       />
     </TabScreen>
   );

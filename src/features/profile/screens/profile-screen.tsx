@@ -16,15 +16,19 @@ import {
 } from '../../../components';
 import { useCurrentUser, useMembership, useUpdateUser } from '../../../session';
 import { spacing } from '../../../theme';
-import { DeleteAccountSheet } from '../../auth/components/delete-account-sheet';
-import { SignOutSheet } from '../../auth/components/sign-out-sheet';
+import {
+  type AccountSheetName,
+  AccountSheets,
+} from '../../auth/components/account-sheets';
 import { SettingsForm } from '../../community/components/settings-form';
 import { profileFormSchema } from '../schemas';
 
 function AccountActions(): ReactElement {
   const { t } = useTranslation('auth');
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount'>();
+  const [visibleSheet, setVisibleSheet] = useState<AccountSheetName | null>(
+    null,
+  );
 
   return (
     <>
@@ -32,23 +36,19 @@ function AccountActions(): ReactElement {
         <ListRow
           leading={<IconTile icon="log-out-outline" />}
           title={t('signOut.action')}
-          onPress={() => setOpenSheet('signOut')}
+          onPress={() => setVisibleSheet('signOut')}
         />
         <ListRow
           leading={<IconTile icon="trash-outline" tone="danger" />}
           title={t('deleteAccount.action')}
           titleColor="danger"
           isDisabled={isOffline}
-          onPress={() => setOpenSheet('deleteAccount')}
+          onPress={() => setVisibleSheet('deleteAccount')}
         />
       </ListGroup>
-      <SignOutSheet
-        isVisible={openSheet === 'signOut'}
-        onClose={() => setOpenSheet(undefined)}
-      />
-      <DeleteAccountSheet
-        isVisible={openSheet === 'deleteAccount'}
-        onClose={() => setOpenSheet(undefined)}
+      <AccountSheets
+        visibleSheet={visibleSheet}
+        onClose={() => setVisibleSheet(null)}
       />
     </>
   );

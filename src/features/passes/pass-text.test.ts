@@ -58,7 +58,7 @@ describe('formatShareMessage', () => {
     expect(formatShareMessage(pass, community).split('\n')).toEqual([
       "Here's a guest pass to Cedar Ridge for Maria Lopez.",
       'Valid from Tue, Jan 12, 8 AM PST until Tue, Jan 12, 6 PM PST.',
-      'Days and hours: Tue, Fri, 8:00 AM to 12:00 PM.',
+      'Days and hours: Tue, Fri · 8 AM to 12 PM.',
       'Show the QR code at the gate: https://gate.example.org/p/TOKEN',
     ]);
   });

@@ -9,7 +9,7 @@ import {
 } from '../../time';
 import { formatUnit } from '../community-switcher/format-membership';
 import { getPassState, type GuestPass } from './pass-state';
-import { formatSchedule, formatWeekdays } from './schedule';
+import { formatSchedule, formatWeekdays, omitZeroMinutes } from './schedule';
 
 const MS_PER_MINUTE = 60_000;
 const EXPIRY_WARNING_MINUTES = 60;
@@ -111,7 +111,7 @@ export function formatTicketDate(instant: string, timeZone: string): string {
 
 /** "8 AM PST" or "8:30 AM PST" */
 export function formatTicketTime(instant: string, timeZone: string): string {
-  return formatTimeWithZone(instant, timeZone).replace(':00 ', ' ');
+  return omitZeroMinutes(formatTimeWithZone(instant, timeZone));
 }
 
 /** The text that accompanies the ticket image. It omits the note, which is private. */
@@ -119,7 +119,7 @@ export function formatShareMessage(
   pass: GuestPass,
   community: { name: string; timezone: string },
 ): string {
-  const formatLimit = (instant: string): string =>
+  const formatInstant = (instant: string): string =>
     i18n.t('time.dayAndTime', {
       day: formatTicketDate(instant, community.timezone),
       time: formatTicketTime(instant, community.timezone),
@@ -131,8 +131,8 @@ export function formatShareMessage(
       communityName: community.name,
     }),
     i18n.t('passes:share.validity', {
-      startsAt: formatLimit(pass.startsAt),
-      expiresAt: formatLimit(pass.expiresAt),
+      startsAt: formatInstant(pass.startsAt),
+      expiresAt: formatInstant(pass.expiresAt),
     }),
     pass.schedule &&
       i18n.t('passes:share.schedule', {

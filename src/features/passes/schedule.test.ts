@@ -9,15 +9,15 @@ const LOS_ANGELES = 'America/Los_Angeles';
 
 describe('formatSchedule', () => {
   it.each([
-    [[5, 2], '08:00', '12:00', 'Tue, Fri, 8:00 AM to 12:00 PM'],
-    [[1, 2, 3, 4, 5], '08:00', '17:30', 'Weekdays, 8:00 AM to 5:30 PM'],
-    [[6, 7], '00:00', '00:00', 'Weekends, all day'],
-    [[5], '22:00', '02:00', 'Fri, 10:00 PM to 2:00 AM the next day'],
+    [[5, 2], '08:00', '12:00', 'Tue, Fri · 8 AM to 12 PM'],
+    [[1, 2, 3, 4, 5], '08:00', '17:30', 'Weekdays · 8 AM to 5:30 PM'],
+    [[6, 7], '00:00', '00:00', 'Weekends · All day'],
+    [[5], '22:00', '02:00', 'Fri · 10 PM to 2 AM the next day'],
     [
       [1, 2, 3, 4, 5, 6, 7],
       '09:00',
       '09:00',
-      'Every day, 9:00 AM to 9:00 AM the next day',
+      'Every day · 9 AM to 9 AM the next day',
     ],
   ])(
     'formats weekdays %j from %s to %s as "%s"',
@@ -66,7 +66,7 @@ describe('hasScheduledHours for Friday 22:00 to 02:00', () => {
       '2027-03-19T23:00-07:00',
       true,
     ],
-  ])('handles a window that %s', (_description, from, until, expected) => {
+  ])('checks a window that %s', (_description, from, until, expected) => {
     expect(
       hasScheduledHours(schedule, new Date(from), new Date(until), LOS_ANGELES),
     ).toBe(expected);

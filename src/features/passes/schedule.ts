@@ -23,6 +23,11 @@ export function formatTimeOfDay(timeOfDay: string): string {
   return formatTime(parseTimeOfDay(timeOfDay), TIME_OF_DAY_ZONE);
 }
 
+/** Shortens "8:00 AM" to "8 AM". */
+export function omitZeroMinutes(formattedTime: string): string {
+  return formattedTime.replace(':00 ', ' ');
+}
+
 /** "Tue, Fri", "Weekdays", "Weekends" or "Every day". */
 export function formatWeekdays(weekdays: number[]): string {
   const selected = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
@@ -47,7 +52,7 @@ export function isOvernight({
   return endTime <= startTime;
 }
 
-/** "Tue, Fri, 8:00 AM to 12:00 PM" */
+/** "Tue, Fri · 8 AM to 12:30 PM" */
 export function formatSchedule(schedule: WeeklySchedule): string {
   const days = formatWeekdays(schedule.weekdays);
   if (schedule.startTime === '00:00' && schedule.endTime === '00:00') {
@@ -59,8 +64,8 @@ export function formatSchedule(schedule: WeeklySchedule): string {
       : 'passes:schedule.hours',
     {
       days,
-      startTime: formatTimeOfDay(schedule.startTime),
-      endTime: formatTimeOfDay(schedule.endTime),
+      startTime: omitZeroMinutes(formatTimeOfDay(schedule.startTime)),
+      endTime: omitZeroMinutes(formatTimeOfDay(schedule.endTime)),
     },
   );
 }
@@ -85,8 +90,8 @@ export function hasScheduledHours(
     .startOf('day')
     .minus({ days: 1 });
 
-  return Array.from({ length: WEEKDAYS.length + 2 }, (_, days) =>
-    previousDay.plus({ days }),
+  return Array.from({ length: WEEKDAYS.length + 2 }, (_, dayOffset) =>
+    previousDay.plus({ days: dayOffset }),
   )
     .filter((day) => schedule.weekdays.includes(day.weekday))
     .some((day) => {

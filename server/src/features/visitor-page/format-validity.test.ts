@@ -21,7 +21,8 @@ describe('formatSchedule', () => {
     [[5, 2], '08:00', '12:00', 'Tue, Fri · 8 AM to 12 PM'],
     [[5], '22:00', '02:30', 'Fri · 10 PM to 2:30 AM the next day'],
     [[1], '09:00', '09:00', 'Mon · 9 AM to 9 AM the next day'],
-    [[6, 7], '00:00', '00:00', 'Sat, Sun · All day'],
+    [[6, 7], '00:00', '00:00', 'Weekends · All day'],
+    [[1, 2, 3, 4, 5], '08:00', '17:30', 'Weekdays · 8 AM to 5:30 PM'],
     [[1, 2, 3, 4, 5, 6, 7], '08:00', '17:00', 'Every day · 8 AM to 5 PM'],
   ])('formats %j from %s to %s', (weekdays, startTime, endTime, expected) => {
     expect(formatSchedule({ weekdays, startTime, endTime })).toBe(expected);

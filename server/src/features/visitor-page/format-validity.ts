@@ -3,6 +3,11 @@ import type { WeeklySchedule } from '../../db/schema/index.js';
 
 const LOCALE = 'en-US';
 const weekdayNames = Info.weekdays('short', { locale: LOCALE });
+const groupNameByDayList: Record<string, string> = {
+  'Mon, Tue, Wed, Thu, Fri, Sat, Sun': 'Every day',
+  'Mon, Tue, Wed, Thu, Fri': 'Weekdays',
+  'Sat, Sun': 'Weekends',
+};
 
 /** Formats an instant in `timezone`, as in "Tue, Jan 12" and "6 PM PST". */
 export function formatInstant(
@@ -27,16 +32,19 @@ export function formatSchedule({
   startTime,
   endTime,
 }: WeeklySchedule): string {
-  const dayNames = weekdayNames.filter((_, index) =>
-    weekdays.includes(index + 1),
-  );
-  const days =
-    dayNames.length === weekdayNames.length ? 'Every day' : dayNames.join(', ');
+  const days = formatWeekdays(weekdays);
   if (startTime === '00:00' && endTime === '00:00') {
     return `${days} · All day`;
   }
   const hours = `${formatScheduleTime(startTime)} to ${formatScheduleTime(endTime)}`;
   return `${days} · ${hours}${endTime <= startTime ? ' the next day' : ''}`;
+}
+
+function formatWeekdays(weekdays: number[]): string {
+  const dayList = weekdayNames
+    .filter((_, index) => weekdays.includes(index + 1))
+    .join(', ');
+  return groupNameByDayList[dayList] ?? dayList;
 }
 
 function formatScheduleTime(time: string): string {

@@ -20,7 +20,7 @@ export function getStateTexts({
     heading: "You're invited",
     summary: `${hostFirstName ?? 'Your host'} is expecting you at ${community.name}.`,
   };
-  const instruction: StateTexts['instruction'] = {
+  const newPassInstruction: StateTexts['instruction'] = {
     icon: 'person',
     tone: 'accent',
     title: `Ask ${hostFirstName ?? 'your host'} for a new pass`,
@@ -66,7 +66,7 @@ export function getStateTexts({
       statusLabel: 'Used up',
       tone: 'neutral',
       icon: 'ticket',
-      instruction,
+      instruction: newPassInstruction,
     },
     expired: {
       heading: 'This pass has expired',
@@ -74,7 +74,7 @@ export function getStateTexts({
       statusLabel: 'Expired',
       tone: 'neutral',
       icon: 'clock',
-      instruction,
+      instruction: newPassInstruction,
     },
     revoked: {
       heading: 'This pass was revoked',
@@ -82,7 +82,7 @@ export function getStateTexts({
       statusLabel: 'Revoked',
       tone: 'danger',
       icon: 'ban',
-      instruction,
+      instruction: newPassInstruction,
     },
     // The text does not disclose the host's suspension to the visitor.
     suspended: {
@@ -92,7 +92,7 @@ export function getStateTexts({
       tone: 'warning',
       icon: 'pause',
       instruction: {
-        ...instruction,
+        ...newPassInstruction,
         title: `Ask ${hostFirstName ?? 'your host'} how to get in`,
         detail: 'Check with them before you set off',
       },

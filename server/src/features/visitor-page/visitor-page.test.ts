@@ -90,7 +90,7 @@ describe('a pass that can open the gate', () => {
     expect(await getPage(path)).toContain(`>${expectedHtml}</h2>`);
   });
 
-  it('uses nothing up when loaded ten times', async () => {
+  it('leaves usedCount at 0 after ten page loads', async () => {
     const { pass, path, resident } = await createSharedPass();
 
     await Promise.all(Array.from({ length: 10 }, () => getPage(path)));

@@ -10,6 +10,11 @@ import { getStateTexts } from './state-texts.js';
 const QUIET_ZONE_MODULES = 4;
 const IMAGE_PIXELS_PER_MODULE = 20;
 
+interface TicketFact {
+  label: string;
+  value: string;
+}
+
 export function createVisitorPageRouter(context: Context): Router {
   const router = Router();
 
@@ -53,14 +58,11 @@ async function buildPageData(
 ): Promise<object> {
   const { pass, community, qrPayload, state } = visitorPass;
   const texts = getStateTexts(visitorPass);
+  const now = clock.getNow();
   return {
     ...texts,
-    startsAt: formatInstant(pass.startsAt, community.timezone, clock.getNow()),
-    expiresAt: formatInstant(
-      pass.expiresAt,
-      community.timezone,
-      clock.getNow(),
-    ),
+    startsAt: formatInstant(pass.startsAt, community.timezone, now),
+    expiresAt: formatInstant(pass.expiresAt, community.timezone, now),
     title: `${community.name} guest pass`,
     linkPreview: {
       description: texts.summary,
@@ -81,10 +83,7 @@ async function buildPageData(
   };
 }
 
-function describeRemainingUses({ usedCount, maxUses }: GuestPass): {
-  label: string;
-  value: string;
-} {
+function describeRemainingUses({ usedCount, maxUses }: GuestPass): TicketFact {
   return {
     label: 'Uses left',
     value:
@@ -92,13 +91,13 @@ function describeRemainingUses({ usedCount, maxUses }: GuestPass): {
   };
 }
 
-function describeUsedCount({ usedCount, maxUses }: GuestPass): {
-  label: string;
-  value: string;
-} {
+function describeUsedCount({ usedCount, maxUses }: GuestPass): TicketFact {
   return {
     label: 'Used',
-    value: maxUses === null ? `${usedCount}` : `${usedCount} of ${maxUses}`,
+    value:
+      maxUses === null
+        ? `${usedCount} ${usedCount === 1 ? 'time' : 'times'}`
+        : `${usedCount} of ${maxUses}`,
   };
 }
 

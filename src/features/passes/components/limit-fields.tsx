@@ -33,7 +33,7 @@ interface LimitFieldsProps {
   values: PassFormValues;
   errors: FieldErrors<PassFormValues>;
   maxUseLimit: number;
-  /** Offers a way back to "Now" after a start was picked. */
+  /** Shows a button that resets a picked start to "Now". */
   canStartNow: boolean;
   onChange: (values: PassFormValues) => void;
 }
@@ -90,9 +90,9 @@ export function LimitFields({
               ? t('form.now')
               : formatRelativeDateTime(startsAt, timezone, now)
           }
-          onChange={(picked) =>
+          onChange={(pickedTime) =>
             onChange({
-              ...moveStart(values, truncateToMinute(picked)),
+              ...moveStart(values, truncateToMinute(pickedTime)),
               isStartingNow: false,
             })
           }
@@ -109,8 +109,8 @@ export function LimitFields({
           value={expiresAt}
           valueText={formatRelativeDateTime(expiresAt, timezone, now)}
           error={errors.expiresAt?.message}
-          onChange={(picked) =>
-            changeValues({ expiresAt: truncateToMinute(picked) })
+          onChange={(pickedTime) =>
+            changeValues({ expiresAt: truncateToMinute(pickedTime) })
           }
         />
         <ListRow
@@ -153,21 +153,21 @@ export function LimitFields({
             timeZone={TIME_OF_DAY_ZONE}
             value={parseTimeOfDay(schedule.startTime)}
             valueText={formatTimeOfDay(schedule.startTime)}
-            onChange={(picked) =>
-              changeSchedule({ startTime: serializeTimeOfDay(picked) })
+            onChange={(pickedTime) =>
+              changeSchedule({ startTime: serializeTimeOfDay(pickedTime) })
             }
           />
         )}
         {hasSchedule && (
           <PickerRow
             title={t('form.until')}
-            subtitle={isOvernight(schedule) ? t('form.nextDay') : undefined}
+            footnote={isOvernight(schedule) ? t('form.nextDay') : undefined}
             mode="time"
             timeZone={TIME_OF_DAY_ZONE}
             value={parseTimeOfDay(schedule.endTime)}
             valueText={formatTimeOfDay(schedule.endTime)}
-            onChange={(picked) =>
-              changeSchedule({ endTime: serializeTimeOfDay(picked) })
+            onChange={(pickedTime) =>
+              changeSchedule({ endTime: serializeTimeOfDay(pickedTime) })
             }
           />
         )}

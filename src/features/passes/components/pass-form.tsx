@@ -47,7 +47,7 @@ export function PassForm({
   const { error: saveError, isPending, isSuccess } = saveMutation;
 
   // The limits can be scrolled out of view, and have no input that could take the focus.
-  const hasHiddenError =
+  const hasLimitError =
     isSubmitted &&
     Boolean(errors.expiresAt ?? errors.maxUses ?? errors.schedule);
   const isRetryable = hasErrorCode(
@@ -78,7 +78,7 @@ export function PassForm({
   }
 
   function getFooterError(): string | undefined {
-    if (hasHiddenError) {
+    if (hasLimitError) {
       return t('form.checkLimits');
     }
     return saveError ? getErrorMessage(saveError) : undefined;

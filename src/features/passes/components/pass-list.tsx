@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { EmptyState, PagedList } from '../../../components';
 import { useServerNow } from '../../../session';
-import { type PassFilters, usePassList } from '../hooks/use-pass-list';
+import {
+  type PassFilters,
+  type PassScope,
+  usePassList,
+} from '../hooks/use-pass-list';
 import { getPassState, type GuestPass, sortActivePasses } from '../pass-state';
 import { PassRow } from './pass-row';
 
 export const PASS_SEGMENTS = ['active', 'expired', 'revoked'] as const;
 export type PassSegment = (typeof PASS_SEGMENTS)[number];
-export type PassScope = NonNullable<PassFilters['scope']>;
 
 const CLOCK_INTERVAL_MS = 5_000;
 const MAX_ACTIVE_PASSES_PER_MEMBER = 200;

@@ -31,7 +31,7 @@ interface PassTicketProps {
   onCodePress: () => void;
 }
 
-/** The ticket is also the shared image, so it holds nothing that the guest must not see. */
+/** The ticket is also the shared image, so it omits the note and the host's details. */
 export function PassTicket({
   pass,
   state,
@@ -72,7 +72,7 @@ export function PassTicket({
         <TicketNotice pass={pass} state={state} />
       )}
       <TicketPerforation />
-      <TicketFacts pass={pass} hasCode={hasCode} />
+      <TicketFacts pass={pass} state={state} />
     </View>
   );
 }

@@ -16,7 +16,7 @@ interface PickerRowProps extends Pick<
   'title' | 'mode' | 'value' | 'timeZone'
 > {
   valueText: string;
-  subtitle?: string;
+  footnote?: string;
   error?: string;
   onChange: (value: Date) => void;
   resetAction?: { label: string; onPress: () => void };
@@ -25,7 +25,7 @@ interface PickerRowProps extends Pick<
 /** A row whose value opens the platform's date or time picker. */
 export function PickerRow({
   valueText,
-  subtitle,
+  footnote,
   error,
   onChange,
   resetAction,
@@ -52,7 +52,7 @@ export function PickerRow({
     <>
       <ListRow
         title={title}
-        footnote={subtitle}
+        footnote={footnote}
         error={error}
         trailing={
           <View

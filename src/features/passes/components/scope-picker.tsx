@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, IconTile, OptionSheet } from '../../../components';
-import type { PassScope } from './pass-list';
+import type { PassScope } from '../hooks/use-pass-list';
 
 interface ScopePickerProps {
   scope: PassScope;

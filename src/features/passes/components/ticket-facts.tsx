@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { useMembership } from '../../../session';
 import { spacing } from '../../../theme';
-import type { GuestPass } from '../pass-state';
+import {
+  type GuestPass,
+  isScannableState,
+  type PassState,
+} from '../pass-state';
 import { formatTicketDate, formatTicketTime } from '../pass-text';
 import { formatSchedule } from '../schedule';
 
@@ -27,16 +31,36 @@ function TicketFact({ label, value, detail }: TicketFactProps): ReactElement {
   );
 }
 
-interface TicketFactsProps {
-  pass: GuestPass;
-  /** A pass without a code shows the uses it had instead of those it has left. */
-  hasCode: boolean;
+function RemainingUsesFact({ pass }: { pass: GuestPass }): ReactElement {
+  const { t } = useTranslation('passes');
+  const { maxUses, usedCount } = pass;
+  const value =
+    maxUses === null
+      ? t('unlimited')
+      : t('ticket.countOfLimit', { count: maxUses - usedCount, maxUses });
+
+  return <TicketFact label={t('ticket.usesLeft')} value={value} />;
 }
 
-export function TicketFacts({ pass, hasCode }: TicketFactsProps): ReactElement {
+function UsedCountFact({ pass }: { pass: GuestPass }): ReactElement {
+  const { t } = useTranslation('passes');
+  const { maxUses, usedCount } = pass;
+  const value =
+    maxUses === null
+      ? t('ticket.timesUsed', { count: usedCount })
+      : t('ticket.countOfLimit', { count: usedCount, maxUses });
+
+  return <TicketFact label={t('ticket.used')} value={value} />;
+}
+
+interface TicketFactsProps {
+  pass: GuestPass;
+  state: PassState;
+}
+
+export function TicketFacts({ pass, state }: TicketFactsProps): ReactElement {
   const { t } = useTranslation('passes');
   const { timezone } = useMembership().community;
-  const { maxUses, usedCount } = pass;
 
   return (
     <View style={styles.facts}>
@@ -47,31 +71,14 @@ export function TicketFacts({ pass, hasCode }: TicketFactsProps): ReactElement {
           detail={formatTicketTime(pass.startsAt, timezone)}
         />
         <TicketFact
-          label={t('ticket.expires')}
+          label={t(state === 'expired' ? 'ticket.expired' : 'ticket.expires')}
           value={formatTicketDate(pass.expiresAt, timezone)}
           detail={formatTicketTime(pass.expiresAt, timezone)}
         />
-        {hasCode ? (
-          <TicketFact
-            label={t('ticket.usesLeft')}
-            value={
-              maxUses === null
-                ? t('unlimited')
-                : t('ticket.countOfLimit', {
-                    count: maxUses - usedCount,
-                    maxUses,
-                  })
-            }
-          />
+        {isScannableState(state) ? (
+          <RemainingUsesFact pass={pass} />
         ) : (
-          <TicketFact
-            label={t('ticket.used')}
-            value={
-              maxUses === null
-                ? t('useCount', { count: usedCount })
-                : t('ticket.countOfLimit', { count: usedCount, maxUses })
-            }
-          />
+          <UsedCountFact pass={pass} />
         )}
       </View>
       {pass.schedule && (

@@ -5,7 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { spacing, useTheme } from '../../../theme';
 
 const NOTCH_WIDTH = 13;
-const HEIGHT = 26;
+const NOTCH_HEIGHT = 26;
 
 /** The dashed line between two notches. SVG, since iOS cannot dash a single border. */
 export function TicketPerforation(): ReactElement {
@@ -13,7 +13,7 @@ export function TicketPerforation(): ReactElement {
 
   return (
     <View aria-hidden style={styles.perforation}>
-      <Svg width={NOTCH_WIDTH} height={HEIGHT}>
+      <Svg width={NOTCH_WIDTH} height={NOTCH_HEIGHT}>
         <Path
           d="M0 1a12 12 0 0 1 0 24"
           fill={colors.background}
@@ -33,7 +33,7 @@ export function TicketPerforation(): ReactElement {
           />
         </Svg>
       </View>
-      <Svg width={NOTCH_WIDTH} height={HEIGHT}>
+      <Svg width={NOTCH_WIDTH} height={NOTCH_HEIGHT}>
         <Path
           d="M13 1a12 12 0 0 0 0 24"
           fill={colors.background}

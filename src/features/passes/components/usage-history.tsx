@@ -56,7 +56,7 @@ function UsageRow({
 
 /** The scans of one pass, newest first. The event stream keeps them current. */
 export function UsageHistory({ passId }: { passId: string }): ReactElement {
-  const { t } = useTranslation('passes');
+  const { t } = useTranslation(['passes', 'common']);
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const query = useEventList({ passId });
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -104,7 +104,7 @@ export function UsageHistory({ passId }: { passId: string }): ReactElement {
       <Banner
         message={t('history.loadFailed')}
         action={{
-          label: t('history.retry'),
+          label: t('common:retry'),
           onPress: () => void query.refetch(),
         }}
       />

@@ -20,11 +20,11 @@ export function WeekdayPicker({
   const { t } = useTranslation('passes');
   const styles = useStyles();
 
-  function toggleWeekday(toggled: number): void {
+  function toggleWeekday(weekday: number): void {
     onChange(
-      WEEKDAYS.filter(
-        (weekday) => weekdays.includes(weekday) !== (weekday === toggled),
-      ),
+      weekdays.includes(weekday)
+        ? weekdays.filter((selectedWeekday) => selectedWeekday !== weekday)
+        : [...weekdays, weekday].sort((left, right) => left - right),
     );
   }
 

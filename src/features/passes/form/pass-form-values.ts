@@ -103,7 +103,7 @@ export function createCopyValues(
     ...values,
     isStartingNow: true,
     startsAt,
-    // A pass that started "now" began when it was saved, a little short of a whole hour count.
+    // The server set startsAt when the source pass was saved, so its duration is just under whole hours.
     expiresAt: addHours(startsAt, Math.ceil(getDurationHours(values))),
     maxUses: Math.min(values.maxUses, defaults.maxPassUses),
   };

@@ -3,10 +3,10 @@ import {
   addHours,
   getDefaultUseLimit,
   getDurationHours,
-  truncateToMinute,
   MAX_PASS_HOURS,
   type PassDefaults,
   type PassFormValues,
+  truncateToMinute,
 } from './pass-form-values';
 
 export interface PassPreset {

@@ -12,6 +12,7 @@ import type { GuestPass } from '../pass-state';
 import { getPassListsKey } from './query-keys';
 
 export type PassFilters = Omit<QueryOf<'/passes'>, 'cursor'>;
+export type PassScope = NonNullable<PassFilters['scope']>;
 
 /** Lists passes, newest first. While a search loads, the previous result stays visible. */
 export function usePassList(

@@ -57,7 +57,7 @@ describe('ticket', () => {
       },
     ],
     ['The host is suspended', { isHostSuspended: true }],
-  ])('shows "%s" in place of the code', async (expectedText, overrides) => {
+  ])('shows "%s" instead of the code', async (expectedText, overrides) => {
     await renderDetail(overrides);
 
     expect(screen.getByText(expectedText)).toBeVisible();

@@ -20,7 +20,10 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { NotificationPromptCard } from '../../notifications/components/notification-prompt-card';
 import { isPassUnavailable, PassFallback } from '../components/pass-fallback';
 import { PassNote } from '../components/pass-note';
-import { DeletePassButton, RevokePassButton } from '../components/pass-removal';
+import {
+  DeletePassButton,
+  RevokePassButton,
+} from '../components/pass-removal-buttons';
 import { PassTicket } from '../components/pass-ticket';
 import { ShareActions } from '../components/share-actions';
 import { UsageHistory } from '../components/usage-history';
@@ -36,7 +39,7 @@ import { formatHost } from '../pass-text';
 const CLOCK_INTERVAL_MS = 5_000;
 
 function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
-  const { t } = useTranslation('passes');
+  const { t } = useTranslation(['passes', 'common']);
   const styles = useStyles();
   const router = useRouter();
   const queryClient = useQueryClient();
@@ -58,7 +61,7 @@ function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
         pass.isEditable &&
         !isEnded && (
           <TextButton
-            label={t('detail.edit')}
+            label={t('common:edit')}
             isDisabled={isOffline}
             onPress={() => router.push(`/passes/${pass.id}/edit`)}
           />

@@ -16,11 +16,11 @@ import { useMembership } from '../../../session';
 import {
   PASS_SEGMENTS,
   PassList,
-  type PassScope,
   type PassSegment,
 } from '../components/pass-list';
 import { ScopePicker } from '../components/scope-picker';
 import {
+  type PassScope,
   usePassList,
   useRefetchPassListsOnFocus,
 } from '../hooks/use-pass-list';

@@ -45,6 +45,7 @@ describe('normalizeUnitCell', () => {
     ['12.0', '12'],
     ['007', '007'],
     ['2.10', '2.10'],
+    ['="007"', '007'],
   ])('formats "%s" as "%s"', (cell, expectedUnit) => {
     expect(normalizeUnitCell(cell)).toBe(expectedUnit);
   });

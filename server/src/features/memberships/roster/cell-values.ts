@@ -1,6 +1,10 @@
 const NAME_SUFFIX =
   /^(jr|sr|ii|iii|iv|md|phd|esq|llc|inc|ltd|lp|trustees?)\.?$/i;
 
+export function containsEmail(cells: string[]): boolean {
+  return cells.some((cell) => cell.includes('@'));
+}
+
 /**
  * Returns the lower-case addresses of an email cell. A cell that has any other
  * word is returned whole, and so fails validation: splitting
@@ -29,7 +33,7 @@ export function formatPersonName(cell: string): string {
     : `${firstName} ${lastName}`;
 }
 
-/** Removes the ".0" that data tools append to whole numbers. Keeps leading zeros. */
+/** Converts the export formats `12.0` and `="007"` to 12 and 007. */
 export function normalizeUnitCell(cell: string): string {
-  return cell.replace(/^(\d+)\.0$/, '$1');
+  return cell.replace(/^(\d+)\.0$/, '$1').replace(/^="(.*)"$/, '$1');
 }

@@ -1,3 +1,4 @@
+import { containsEmail } from './cell-values.js';
 import {
   parseColumnTitle,
   UNIT_FIELDS,
@@ -29,10 +30,10 @@ export function findLayout(rows: string[][]): Layout | undefined {
   if (!header) return undefined;
   const bodyRows = rows.slice(header.index + 1);
   const columns = header.columns.filter(
-    (column) => column.field !== 'email' || isAddressColumn(column, bodyRows),
+    (column) => column.field !== 'email' || hasEmailValues(column, bodyRows),
   );
   const personKeys = new Set(
-    columns.filter(isEmail).map((column) => column.personKey),
+    columns.filter(isEmailColumn).map((column) => column.personKey),
   );
   if (personKeys.size === 0) return undefined;
   return {
@@ -44,33 +45,33 @@ export function findLayout(rows: string[][]): Layout | undefined {
   };
 }
 
-/** A title row can mention email too, so the row with the most known titles wins. */
+/** Returns the row with the most known titles, since a title row can contain "email" too. */
 function findHeader(
   rows: string[][],
 ): { index: number; columns: Column[] } | undefined {
   return rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((row, index) => ({ index, columns: parseColumns(row) }))
-    .filter(({ columns }) => columns.some(isEmail))
+    .filter(({ columns }) => columns.some(isEmailColumn))
     .sort((left, right) => right.columns.length - left.columns.length)[0];
 }
 
 function parseColumns(row: string[]): Column[] {
-  if (row.some((cell) => cell.includes('@'))) return [];
+  if (containsEmail(row)) return [];
   return row.flatMap((cell, index) => {
     const title = parseColumnTitle(cell);
     return title ? [{ ...title, index }] : [];
   });
 }
 
-function isEmail(column: Column): boolean {
+function isEmailColumn(column: Column): boolean {
   return column.field === 'email';
 }
 
 /** False for a column such as "Email opt-in", which has values but no address. */
-function isAddressColumn(column: Column, bodyRows: string[][]): boolean {
-  const cells = bodyRows.map((row) => row[column.index]).filter(Boolean);
-  return cells.length === 0 || cells.some((cell) => cell?.includes('@'));
+function hasEmailValues(column: Column, bodyRows: string[][]): boolean {
+  const cells = bodyRows.map((row) => row[column.index] ?? '').filter(Boolean);
+  return cells.length === 0 || containsEmail(cells);
 }
 
 function getIndexes(columns: Column[], field: ColumnField): number[] {

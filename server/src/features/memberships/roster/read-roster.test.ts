@@ -135,6 +135,13 @@ it('keeps the accents of a Windows-1252 file that resembles ISO-8859-2', async (
   expect(rows[0].name).toBe('Iñigo Kowalski');
 });
 
+it('keeps the only accent of a UTF-8 file that is mostly English text', async () => {
+  const note = 'the owner is in the area and the tenant is at the house';
+  const csv = `Name,Email,Notes\nJosé Kim,jose@example.com,${note.repeat(20)}`;
+
+  expect((await readFirstRow(csv))?.name).toBe('José Kim');
+});
+
 describe('columns', () => {
   it.each([
     'Email',
@@ -222,6 +229,21 @@ describe('rows', () => {
     const row = await readFirstRow('Name,Email\nAmy,N/A');
 
     expect(row?.status).toBe('missing_email');
+  });
+
+  it.each(['#REF!', '#DIV/0!', '#NAME?'])(
+    'treats the formula error %s as a missing unit',
+    async (cell) => {
+      const row = await readFirstRow(`Email,Unit\namy@example.com,${cell}`);
+
+      expect(row?.unit).toBe('');
+    },
+  );
+
+  it('accepts a trailing delimiter that the header lacks', async () => {
+    const row = await readFirstRow('Email,Unit\namy@example.com,4,');
+
+    expect(row).toMatchObject({ unit: '4', status: 'new' });
   });
 
   it('replaces a NUL character in a name with a space', async () => {

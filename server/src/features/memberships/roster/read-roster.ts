@@ -1,5 +1,6 @@
 import { emailSchema, unitSchema, nameSchema } from '../../../http/schemas.js';
 import {
+  containsEmail,
   formatPersonName,
   normalizeUnitCell,
   splitEmailCell,
@@ -35,6 +36,7 @@ export async function readRoster(file: Uint8Array): Promise<Roster> {
   for (const sheet of sheets) {
     const layout = findLayout(sheet.rows);
     if (layout) {
+      assertRowsFitHeader(sheet.rows, layout);
       return {
         sheetName: sheets.length > 1 ? sheet.name : null,
         rows: assignStatuses(readPeople(sheet.rows, layout)),
@@ -45,6 +47,23 @@ export async function readRoster(file: Uint8Array): Promise<Roster> {
     'no_email_column',
     'no email column was found; expected a header such as "Email" above the addresses',
   );
+}
+
+/** An unquoted delimiter in a CSV cell shifts the later cells into other columns. */
+function assertRowsFitHeader(rows: string[][], { headerIndex }: Layout): void {
+  const columnCount = rows[headerIndex]?.length ?? 0;
+  const rowIndex = rows.findIndex(
+    (row, index) =>
+      index > headerIndex &&
+      containsEmail(row) &&
+      row.slice(columnCount).some((cell) => cell !== ''),
+  );
+  if (rowIndex !== -1) {
+    throw new RosterError(
+      'too_many_cells',
+      `row ${rowIndex + 1} has more cells than the header's ${columnCount}; quote each cell that contains the delimiter`,
+    );
+  }
 }
 
 function readPeople(rows: string[][], layout: Layout): Person[] {
@@ -67,9 +86,7 @@ function readPeople(rows: string[][], layout: Layout): Person[] {
 }
 
 function isTotalRow(row: string[]): boolean {
-  return (
-    row.some((cell) => TOTAL_LABEL.test(cell)) && !row.join().includes('@')
-  );
+  return row.some((cell) => TOTAL_LABEL.test(cell)) && !containsEmail(row);
 }
 
 function readRow(row: string[], rowNumber: number, layout: Layout): Person[] {
@@ -86,7 +103,7 @@ function readRow(row: string[], rowNumber: number, layout: Layout): Person[] {
   return contacts.map((contact) => ({ rowNumber, ...contact, unit }));
 }
 
-/** The name goes to the first address; whose the others are is unknown. */
+/** Only the first address of a cell is paired with the name. */
 function readContacts(
   row: string[],
   columns: PersonColumns,
@@ -106,13 +123,13 @@ function readContacts(
 function assignStatuses(people: Person[]): RosterRow[] {
   const newEmails = new Set<string | null>();
   return people.map((person) => {
-    const status = getStatus(person, newEmails);
+    const status = getRowStatus(person, newEmails);
     if (status === 'new') newEmails.add(person.email);
     return { ...person, status };
   });
 }
 
-function getStatus(
+function getRowStatus(
   { email, name, unit }: Person,
   newEmails: Set<string | null>,
 ): RosterRow['status'] {

@@ -7,9 +7,10 @@ import { RosterError } from './roster-error.js';
 
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 
-const EMPTY_PLACEHOLDER = /^(n\/a|#n\/a|none|no e-?mail|[-–—]+)$/i;
-/** On a short file, chardet can rank another Latin encoding above the right one. */
-const SUPPORTED_ENCODING = /^(UTF-|ISO-8859-1$|windows-1252$)/;
+const EMPTY_PLACEHOLDER = /^(n\/a|none|no e-?mail|[-–—]+)$/i;
+const FORMULA_ERROR = /^#(DIV\/0!|N\/A|NAME\?|NULL!|NUM!|REF!|VALUE!)$/;
+/** Out of 100. A single NUL character in ASCII text gives UTF-16 a confidence of 20. */
+const MIN_UNICODE_CONFIDENCE = 25;
 const ZIP_SIGNATURE = '504b0304';
 const UNSUPPORTED_SIGNATURES = new Map([
   ['d0cf11e0', 'an XLS or password-protected workbook'],
@@ -37,11 +38,14 @@ export async function readSheets(file: Uint8Array): Promise<Sheet[]> {
 }
 
 function readCsv(file: Uint8Array): Sheet {
-  const encoding = analyse(file).find(({ name }) =>
-    SUPPORTED_ENCODING.test(name),
-  );
-  const text = decode(file, encoding?.name ?? 'utf-8').replace(/\r\n?/g, '\n');
-  // Title and blank rows have no delimiters and would mislead Papa's choice.
+  // chardet validates Unicode encodings, but only estimates single-byte ones.
+  const encoding =
+    analyse(file).find(
+      ({ name, confidence }) =>
+        name.startsWith('UTF-') && confidence >= MIN_UNICODE_CONFIDENCE,
+    )?.name ?? 'windows-1252';
+  const text = decode(file, encoding).replace(/\r\n?/g, '\n');
+  // Title and blank rows have no delimiters and would skew the delimiter detection.
   const tableLines = text.split('\n').filter((line) => /@|mail/i.test(line));
   const { delimiter } = Papa.parse(tableLines.join('\n'), { preview: 1 }).meta;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
@@ -103,5 +107,5 @@ function normalizeCell(value: unknown): string {
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-  return EMPTY_PLACEHOLDER.test(text) ? '' : text;
+  return EMPTY_PLACEHOLDER.test(text) || FORMULA_ERROR.test(text) ? '' : text;
 }

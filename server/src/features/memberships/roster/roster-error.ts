@@ -1,6 +1,7 @@
 export type RosterErrorReason =
   | 'unsupported_format'
   | 'unclosed_quote'
+  | 'too_many_cells'
   | 'no_email_column'
   | 'no_people'
   | 'too_many_people'

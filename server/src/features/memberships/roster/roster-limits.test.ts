@@ -47,6 +47,16 @@ describe('readRoster', () => {
     });
   });
 
+  it('names the row whose unquoted comma shifts its cells', async () => {
+    const csv =
+      'Email,Name,Unit\nbo@example.com,Bo,3\namy@example.com,Reed, Amy,4';
+
+    await expect(readRoster(Buffer.from(csv))).rejects.toMatchObject({
+      reason: 'too_many_cells',
+      message: expect.stringContaining('row 3'),
+    });
+  });
+
   it('rejects a workbook over 50 MiB unpacked', async () => {
     const file = createWorkbook({ Owners: ' '.repeat(MAX_UNPACKED_BYTES) });
 

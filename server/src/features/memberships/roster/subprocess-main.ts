@@ -6,7 +6,7 @@ import { RosterError, type RosterErrorReason } from './roster-error.js';
 export type SubprocessResult =
   { roster: Roster } | { reason: RosterErrorReason; message: string };
 
-async function getResult(file: Uint8Array): Promise<SubprocessResult> {
+async function readRosterResult(file: Uint8Array): Promise<SubprocessResult> {
   try {
     return { roster: await readRoster(file) };
   } catch (error) {
@@ -15,5 +15,5 @@ async function getResult(file: Uint8Array): Promise<SubprocessResult> {
   }
 }
 
-const result = await getResult(await buffer(process.stdin));
+const result = await readRosterResult(await buffer(process.stdin));
 process.stdout.write(JSON.stringify(result));

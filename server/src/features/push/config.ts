@@ -2,6 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { systemClock } from '../../clock.js';
 import { parseOptionalGroup, type Environment } from '../../environment.js';
+import { serviceAccountSchema } from '../../google-service-account.js';
 import { parseKeyFile } from '../../key-file.js';
 import { createApnsSender } from './apns-sender.js';
 import { createFcmSender } from './fcm-sender.js';
@@ -17,12 +18,8 @@ const apnsGroupSchema = z.object({
 
 const fcmGroupSchema = z.object({ FCM_SERVICE_ACCOUNT_PATH: z.string() });
 
-const serviceAccountSchema = z.object({
+const fcmAccountSchema = serviceAccountSchema.extend({
   project_id: z.string().min(1),
-  client_email: z.email(),
-  private_key: z
-    .string()
-    .refine((pem) => createPrivateKey(pem).asymmetricKeyType === 'rsa'),
 });
 
 const apnsKeySchema = z
@@ -53,8 +50,8 @@ function loadApnsSender(group: z.infer<typeof apnsGroupSchema>): PushSender {
 function loadFcmSender(group: z.infer<typeof fcmGroupSchema>): PushSender {
   const account = parseKeyFile(group, 'FCM_SERVICE_ACCOUNT_PATH', {
     format:
-      'a service account JSON key with project_id, client_email and private_key',
-    parse: (text) => serviceAccountSchema.parse(JSON.parse(text)),
+      'a service account JSON key with project_id, client_email and an RSA private_key',
+    parse: (text) => fcmAccountSchema.parse(JSON.parse(text)),
   });
   return createFcmSender({
     projectId: account.project_id,

@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -103,6 +104,18 @@ describe('createWalletSigners', () => {
     });
 
     expect(decodeJwt(url.split('/').at(-1)).iss).toBe('wallet@example.org');
+  });
+
+  it('rejects a service account whose key cannot sign RS256', () => {
+    const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+    const environment = writeGoogleFiles({
+      client_email: 'wallet@example.org',
+      private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    });
+
+    expect(() => createWalletSigners(environment)).toThrow(
+      'GOOGLE_WALLET_SERVICE_ACCOUNT_PATH',
+    );
   });
 
   it('rejects a service account file without private_key', () => {

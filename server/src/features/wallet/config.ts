@@ -1,6 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { parseOptionalGroup } from '../../environment.js';
+import { parseOptionalGroup, type Environment } from '../../environment.js';
+import { serviceAccountSchema } from '../../google-service-account.js';
 import { parseKeyFile } from '../../key-file.js';
 import { createAppleWalletSigner } from './apple-wallet-signer.js';
 import { createGoogleWalletSigner } from './google-wallet-signer.js';
@@ -11,24 +12,17 @@ import type {
 } from './wallet-signers.js';
 
 const appleGroupSchema = z.object({
-  APPLE_WALLET_CERTIFICATE_PATH: z.string().min(1),
-  APPLE_WALLET_KEY_PATH: z.string().min(1),
-  APPLE_WALLET_WWDR_PATH: z.string().min(1),
+  APPLE_WALLET_CERTIFICATE_PATH: z.string(),
+  APPLE_WALLET_KEY_PATH: z.string(),
+  APPLE_WALLET_WWDR_PATH: z.string(),
 });
 
 const googleGroupSchema = z.object({
   GOOGLE_WALLET_ISSUER_ID: z.string().regex(/^\d+$/),
-  GOOGLE_WALLET_SERVICE_ACCOUNT_PATH: z.string().min(1),
+  GOOGLE_WALLET_SERVICE_ACCOUNT_PATH: z.string(),
 });
 
-const serviceAccountSchema = z.object({
-  client_email: z.email(),
-  private_key: z.string().transform((pem) => createPrivateKey(pem)),
-});
-
-export function createWalletSigners(
-  environment: NodeJS.ProcessEnv,
-): WalletSigners {
+export function createWalletSigners(environment: Environment): WalletSigners {
   const appleGroup = parseOptionalGroup(appleGroupSchema, environment);
   const googleGroup = parseOptionalGroup(googleGroupSchema, environment);
   return {
@@ -84,13 +78,14 @@ function loadGoogleSigner(
   group: z.infer<typeof googleGroupSchema>,
 ): GoogleWalletSigner {
   const account = parseKeyFile(group, 'GOOGLE_WALLET_SERVICE_ACCOUNT_PATH', {
-    format: 'a service account JSON key with client_email and private_key',
+    format:
+      'a service account JSON key with client_email and an RSA private_key',
     parse: (text) => serviceAccountSchema.parse(JSON.parse(text)),
   });
   return createGoogleWalletSigner({
     issuerId: group.GOOGLE_WALLET_ISSUER_ID,
     serviceAccountEmail: account.client_email,
-    privateKey: account.private_key,
+    privateKey: createPrivateKey(account.private_key),
   });
 }
 

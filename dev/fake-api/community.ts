@@ -15,14 +15,26 @@ function updateGate(
 
 export const communityHandlers: Handlers = {
   'POST /communities': (state, { body: { unit = '', ...settings } }) => {
+    const existing = state.memberships.find(
+      ({ communityId }) => communityId === settings.id,
+    );
+    if (existing) {
+      return existing.community;
+    }
     const community = createCommunity(settings);
     state.memberships.push(
       createMembership({ community, unit, role: 'manager' }),
     );
     return community;
   },
-  'PATCH /community': ({ membership }, { body }) =>
-    Object.assign(membership.community, body),
+  'PATCH /community': ({ memberships }, { headers, body }) => {
+    const membership = memberships.find(
+      ({ communityId }) => communityId === headers.get('X-Community-Id'),
+    );
+    return membership
+      ? Object.assign(membership.community, body)
+      : createNotFoundResponse();
+  },
   'DELETE /community': (state) => {
     state.memberships = state.memberships.filter(
       ({ id }) => id !== state.membership.id,
@@ -30,6 +42,10 @@ export const communityHandlers: Handlers = {
   },
   'GET /gates': ({ gates }) => ({ items: gates, nextCursor: null }),
   'POST /gates': ({ gates }, { body }) => {
+    const existing = gates.find(({ id }) => id === body.id);
+    if (existing) {
+      return existing;
+    }
     const gate = createGate({ ...body, controller: null });
     gates.push(gate);
     return gate;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Schemas, useIsOffline } from '../../../api';
 import { Banner, Button, Section } from '../../../components';
-import { ControllerFacts } from './controller-facts';
+import { ControllerDetails } from './controller-details';
 
 export function ControllerSection({
   gate: { id, controller },
@@ -29,7 +29,7 @@ export function ControllerSection({
           message={t('controller.unpairedAdvice')}
         />
       )}
-      <ControllerFacts controller={controller} />
+      <ControllerDetails controller={controller} />
       <Button
         label={controller ? t('controller.replace') : t('pair.title')}
         variant={controller ? 'secondary' : 'primary'}

@@ -5,7 +5,7 @@ import { type Schemas, useIsOffline } from '../../../api';
 import { Button, FormScreen, Section } from '../../../components';
 import { usePairing } from '../hooks/use-pairing';
 import type { ScreenHeader } from '../screen-header';
-import { ControllerFacts } from './controller-facts';
+import { ControllerDetails } from './controller-details';
 import { PairingCodeEntry } from './pairing-code-entry';
 import { PairingResult } from './pairing-result';
 
@@ -26,7 +26,7 @@ export function PairingForm({
 }: PairingFormProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const isOffline = useIsOffline();
-  const pairing = usePairing(gate.id);
+  const pairing = usePairing(gate);
   const isReplacing =
     gate.controller !== null && !pairing.isPending && !pairing.isPaired;
 
@@ -72,7 +72,7 @@ export function PairingForm({
         title={isReplacing ? t('pair.currentDevice') : t('pair.device')}
         footer={isReplacing ? t('pair.replaceHint') : undefined}
       >
-        <ControllerFacts controller={gate.controller} />
+        <ControllerDetails controller={gate.controller} />
       </Section>
     </FormScreen>
   );

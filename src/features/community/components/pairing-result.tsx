@@ -7,13 +7,13 @@ import { PairingHeading } from './pairing-heading';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
 
-const illustrations = {
+const iconByState = {
   online: { icon: 'checkmark-circle-outline', tone: 'success' },
   waiting: { icon: 'hourglass-outline', tone: 'info' },
   offline: { icon: 'cloud-offline-outline', tone: 'warning' },
 } as const;
 
-/** Says whether the controller that was just paired to `gate` has connected. */
+/** Shows whether the controller that was just paired to `gate` has connected. */
 export function PairingResult({
   gate,
 }: {
@@ -35,7 +35,7 @@ export function PairingResult({
 
   return (
     <PairingHeading
-      {...illustrations[state]}
+      {...iconByState[state]}
       title={title}
       message={t(`pair.${state}.message`, { gateName: gate.name })}
     />

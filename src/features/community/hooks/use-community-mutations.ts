@@ -3,9 +3,10 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { type BodyOf, type Schemas, useApi } from '../../../api';
+import { useServices } from '../../../services';
 import {
   useRefreshAccount,
   useSelectCommunity,
@@ -25,18 +26,26 @@ export function useCreateCommunity(): CommunityCreation {
   const api = useApi();
   const session = useSession();
   const selectCommunity = useSelectCommunity();
-  // When only loadAccount fails, the next attempt must not create a second community.
-  const createdCommunity = useRef<Community>(null);
+  const { crypto } = useServices();
+  // Every attempt sends the same id, so that a retry cannot create a second community.
+  const [id] = useState(() => crypto.createUuid());
 
   return useMutation({
     mutationFn: async (body) => {
-      const community =
-        createdCommunity.current ?? (await api.post('/communities', { body }));
-      createdCommunity.current = community;
+      const community = await api.post('/communities', {
+        body: { ...body, id },
+      });
+      // A retry returns the community with the values of the first stored attempt.
+      const { name, timezone } = body;
+      if (community.name !== name || community.timezone !== timezone) {
+        await session
+          .createApi(id)
+          .patch('/community', { body: { name, timezone } });
+      }
       await session.loadAccount();
       return community;
     },
-    onSuccess: ({ id }) => selectCommunity(id),
+    onSuccess: () => selectCommunity(id),
   });
 }
 

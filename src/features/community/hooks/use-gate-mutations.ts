@@ -3,8 +3,10 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { type BodyOf, type Schemas, useApi } from '../../../api';
+import { useServices } from '../../../services';
 import { useMembership } from '../../../session';
 
 type Gate = Schemas['Gate'];
@@ -50,7 +52,19 @@ export function useCreateGate(): UseMutationResult<
   BodyOf<'/gates', 'post'>
 > {
   const api = useApi();
-  return useGateMutation((body) => api.post('/gates', { body }));
+  const { crypto } = useServices();
+  // Every attempt sends the same id, so that a retry cannot create a second gate.
+  const [gateId] = useState(() => crypto.createUuid());
+
+  return useGateMutation(async (body) => {
+    const gate = await api.post('/gates', { body: { ...body, id: gateId } });
+    // A retry returns the gate with the values of the first stored attempt.
+    const hasSubmittedValues =
+      gate.name === body.name && gate.openSeconds === body.openSeconds;
+    return hasSubmittedValues
+      ? gate
+      : api.patch('/gates/{gateId}', { params: { path: { gateId } }, body });
+  });
 }
 
 export function useUpdateGate(

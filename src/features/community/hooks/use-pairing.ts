@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage, hasErrorCode } from '../../../api';
+import { getErrorMessage, hasErrorCode, type Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import { PAIRING_CODE_LENGTH, parsePairingCode } from '../pairing-code';
 import { usePairController } from './use-gate-mutations';
@@ -12,9 +12,9 @@ type CameraState = 'off' | 'on' | 'denied';
 export interface Pairing {
   cameraState: CameraState;
   code: string;
-  /** What is wrong with `code`. */
+  /** A validation error of `code`, from the app or the server. */
   codeError: string | undefined;
-  /** A failure that says nothing about `code`. */
+  /** A request failure that is unrelated to `code`. */
   requestError: string | undefined;
   isPending: boolean;
   isPaired: boolean;
@@ -23,15 +23,23 @@ export interface Pairing {
   submitCode: (code: string) => void;
 }
 
-export function usePairing(gateId: string): Pairing {
+export function usePairing(gate: Schemas['Gate']): Pairing {
   const { t } = useTranslation('community');
   const { haptics } = useServices();
-  const mutation = usePairController(gateId);
+  const mutation = usePairController(gate.id);
   const [cameraState, setCameraState] = useState<CameraState>('off');
   const [code, setCode] = useState('');
   const [formatError, setFormatError] = useState<string>();
-  const failure = mutation.error ? getErrorMessage(mutation.error) : undefined;
-  const isCodeRefused = hasErrorCode(mutation.error, 'invalid_pairing_code');
+  const [gateAtSubmit, setGateAtSubmit] = useState<Schemas['Gate']>();
+  // A request that timed out may have succeeded, and its code is single-use.
+  const hasNewController =
+    gateAtSubmit !== undefined &&
+    gate.controllerId !== null &&
+    gate.controllerId !== gateAtSubmit.controllerId;
+  const isPaired = mutation.isSuccess || hasNewController;
+  const errorMessage =
+    mutation.error && !isPaired ? getErrorMessage(mutation.error) : undefined;
+  const isCodeRejected = hasErrorCode(mutation.error, 'invalid_pairing_code');
 
   function changeCode(nextCode: string): void {
     if (mutation.isPending) {
@@ -57,6 +65,7 @@ export function usePairing(gateId: string): Pairing {
       return;
     }
     Keyboard.dismiss();
+    setGateAtSubmit(gate);
     mutation.mutate(pairingCode, {
       onSuccess: () => haptics.play('success'),
       onError: () => haptics.play('error'),
@@ -66,10 +75,10 @@ export function usePairing(gateId: string): Pairing {
   return {
     cameraState,
     code,
-    codeError: isCodeRefused ? failure : formatError,
-    requestError: isCodeRefused ? undefined : failure,
+    codeError: isCodeRejected ? errorMessage : formatError,
+    requestError: isCodeRejected ? undefined : errorMessage,
     isPending: mutation.isPending,
-    isPaired: mutation.isSuccess,
+    isPaired,
     setCameraState,
     changeCode,
     submitCode,

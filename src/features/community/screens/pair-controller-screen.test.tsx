@@ -4,6 +4,10 @@ import { FakeApi } from '../../../../dev/fake-api';
 import { createGate, createId } from '../../../../dev/fake-api/records';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
+/** Longer than the interval at which the gates are refetched. */
+const REFETCH_WAIT_MS = 5_100;
+const REQUEST_TIMEOUT_MS = 15_000;
+
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 async function renderPairing(gate = createGate({ controller: null })) {
@@ -31,7 +35,7 @@ async function pairOfflineController() {
     lastSeenAt: null,
     firmwareVersion: null,
   };
-  await advanceTime(5_100);
+  await advanceTime(REFETCH_WAIT_MS);
   return app;
 }
 
@@ -47,7 +51,7 @@ describe('PairControllerScreen', () => {
     ]);
   });
 
-  it('keeps a code that the server refuses', async () => {
+  it('keeps a code that the server rejects', async () => {
     const app = await renderPairing();
     app.api.failOperation('POST /controllers/pair', {
       status: 400,
@@ -73,7 +77,7 @@ describe('PairControllerScreen', () => {
     expect(app.api.getRequests('POST /controllers/pair')).toHaveLength(0);
   });
 
-  it('says how long to wait after too many attempts', async () => {
+  it('shows the Retry-After delay of a 429 response', async () => {
     const app = await renderPairing();
     app.api.failOperation('POST /controllers/pair', {
       status: 429,
@@ -84,6 +88,19 @@ describe('PairControllerScreen', () => {
     await enterCode(app);
 
     expect(screen.getByText(/Try again in 10 minutes/)).toBeVisible();
+  });
+
+  it('shows the result of a pairing whose response timed out', async () => {
+    const app = await renderPairing();
+    app.api.delayOperation('POST /controllers/pair', 2 * REQUEST_TIMEOUT_MS);
+    await enterCode(app);
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    await screen.findByText(/took too long/);
+
+    app.api.state.gates = [createGate({ id: app.gate.id })];
+    await advanceTime(REFETCH_WAIT_MS);
+
+    expect(screen.getByText('Controller paired')).toBeVisible();
   });
 
   it('pairs with a scanned code', async () => {
@@ -121,7 +138,7 @@ describe('PairControllerScreen', () => {
     expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('waits for a paired controller that is not connected', async () => {
+  it('shows the waiting state while the paired controller is not connected', async () => {
     await pairOfflineController();
 
     expect(screen.getByText('Waiting for the controller…')).toBeVisible();

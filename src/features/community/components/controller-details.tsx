@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from '../../../components';
 import { useLastSeen } from '../hooks/use-last-seen';
 import { ControllerStatusPill } from './controller-status-pill';
 
-export function ControllerFacts({
+export function ControllerDetails({
   controller,
 }: Pick<Schemas['Gate'], 'controller'>): ReactElement {
   const { t } = useTranslation('community');

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { confirmAction } from './actions/confirm-action.js';
+import { chooseRoster } from './actions/roster-import.js';
 import { createGuestPass, expect, getData, test } from './harness/index.js';
 
 const ROSTER_CSV = [
@@ -10,20 +9,7 @@ const ROSTER_CSV = [
   '7;Park, Joon;',
 ].join('\r\n');
 
-async function chooseRoster(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'owners.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(ROSTER_CSV, 'latin1'),
-  });
-}
-
-test('a manager who hands over the role loses the Residents tab', async ({
+test('a manager who demotes themselves loses the Residents tab', async ({
   page,
   signIn,
   manager,
@@ -75,7 +61,8 @@ test('a Windows-1252 roster with semicolons is imported', async ({
 }) => {
   await signIn(manager);
   await page.goto('/residents');
-  await chooseRoster(page);
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await chooseRoster(page, Buffer.from(ROSTER_CSV, 'latin1'));
 
   await page.getByRole('button', { name: 'Invite 1 person' }).click();
 

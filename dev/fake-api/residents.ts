@@ -6,7 +6,7 @@ type Resident = Schemas['ResidentDetail'];
 
 export interface ResidentsState {
   residents: Resident[];
-  /** The answer to any uploaded roster file. */
+  /** The response to any uploaded roster file. */
   rosterPreview: Schemas['RosterPreview'];
 }
 

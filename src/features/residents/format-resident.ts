@@ -12,7 +12,7 @@ export function formatResidentUnit(unit: string): string {
   return formatUnit(unit) || i18n.t('residents:noUnit');
 }
 
-/** "Unit 14 · dana@example.org". Omits an email that already stands in for the name. */
+/** "Unit 14 · dana@example.org". Omits `email` when `name` is null, since it is then the row's title. */
 export function formatUnitAndEmail({ name, email, unit }: Person): string {
   return [formatResidentUnit(unit), name && email].filter(Boolean).join(' · ');
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconTile, ListGroup, ListRow } from '../../../components';
 
-const points = [
+const INTRO_ROWS = [
   { key: 'columns', icon: 'mail-outline', tone: 'info' },
   { key: 'preview', icon: 'eye-outline', tone: 'warning' },
   { key: 'safe', icon: 'shield-checkmark-outline', tone: 'success' },
@@ -20,7 +20,7 @@ export function ImportIntro(): ReactElement {
         message={t('import.introMessage')}
       />
       <ListGroup>
-        {points.map(({ key, icon, tone }) => (
+        {INTRO_ROWS.map(({ key, icon, tone }) => (
           <ListRow
             key={key}
             title={t(`import.${key}Title`)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Meter, Text, useAnnouncement } from '../../../components';
+import { EmptyState, Meter, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import type { RosterImport } from '../hooks/use-roster-import';
 
@@ -29,35 +29,6 @@ export function ImportProgress({
           {t('import.progress', { processedCount, totalCount })}
         </Text>
       </View>
-    </EmptyState>
-  );
-}
-
-interface ImportResultProps {
-  createdCount: number;
-  skippedCount: number;
-}
-
-export function ImportResult({
-  createdCount,
-  skippedCount,
-}: ImportResultProps): ReactElement {
-  const { t } = useTranslation('residents');
-  const title = t('import.doneTitle', { count: createdCount });
-  useAnnouncement(title);
-
-  return (
-    <EmptyState
-      icon="checkmark"
-      tone="success"
-      title={title}
-      message={t('import.doneMessage')}
-    >
-      {skippedCount > 0 && (
-        <Text color="textSecondary" align="center">
-          {t('import.doneSkipped', { count: skippedCount })}
-        </Text>
-      )}
     </EmptyState>
   );
 }

@@ -11,7 +11,8 @@ import {
   StackScreen,
 } from '../../../components';
 import { useRosterImport } from '../hooks/use-roster-import';
-import { ImportProgress, ImportResult } from './import-progress';
+import { ImportProgress } from './import-progress';
+import { ImportResult } from './import-result';
 import { RosterPreview } from './roster-preview';
 
 interface ImportStepsProps {

@@ -6,7 +6,7 @@ import type { Schemas } from '../../../api';
 import { Avatar, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatResidentUnit, getDisplayName } from '../format-resident';
-import { StatusPill } from './status-pill';
+import { ResidentStatusPill } from './resident-status-pill';
 
 export function ResidentHeader({
   resident,
@@ -27,7 +27,7 @@ export function ResidentHeader({
           {`${formatResidentUnit(resident.unit)} · ${t(`role.${resident.role}`)}`}
         </Text>
       </View>
-      <StatusPill resident={resident} />
+      <ResidentStatusPill resident={resident} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { Schemas } from '../../../api';
 import { EmptyState } from '../../../components';
 import { LISTED_STATUSES, type ListedStatus } from '../hooks/use-residents';
 
-const statusIcons = {
+const iconByStatus = {
   active: 'people-outline',
   invited: 'mail-outline',
   suspended: 'pause-circle-outline',
@@ -56,7 +56,7 @@ export function ResidentListEmptyState({
   };
   return (
     <EmptyState
-      icon={statusIcons[status]}
+      icon={iconByStatus[status]}
       title={t(`list.empty.${status}.title`)}
       message={t(`list.empty.${status}.message`)}
       action={status === 'invited' ? importAction : undefined}

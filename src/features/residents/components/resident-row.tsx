@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Avatar, ListRow, Pill } from '../../../components';
 import { formatResidentUnit, getDisplayName } from '../format-resident';
-import { StatusPill } from './status-pill';
+import { ResidentStatusPill } from './resident-status-pill';
 
 interface ResidentRowProps {
   resident: Schemas['Resident'];
@@ -34,7 +34,9 @@ export function ResidentRow({
       subtitle={isInviteExpired ? `${unit} · ${t('status.expired')}` : unit}
       subtitleColor={isInviteExpired ? 'warning' : undefined}
       leading={<Avatar name={name} />}
-      trailing={hasStatusPill ? <StatusPill resident={resident} /> : rolePill}
+      trailing={
+        hasStatusPill ? <ResidentStatusPill resident={resident} /> : rolePill
+      }
       hasChevron
       onPress={() => router.push(`/residents/${resident.id}`)}
     />

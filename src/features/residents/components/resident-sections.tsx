@@ -15,7 +15,7 @@ import { MemberActivity, MemberPasses } from './member-history';
 import { ResidentDetails } from './resident-details';
 import { ResidentHeader } from './resident-header';
 
-const sections = ['details', 'passes', 'activity'] as const;
+const SECTIONS = ['details', 'passes', 'activity'] as const;
 
 interface ResidentSectionsProps {
   resident: Schemas['ResidentDetail'];
@@ -27,7 +27,7 @@ export function ResidentSections({
   onRefresh,
 }: ResidentSectionsProps): ReactElement {
   const { t } = useTranslation('residents');
-  const [section, setSection] = useState<(typeof sections)[number]>('details');
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('details');
   const { status } = resident;
 
   const header = (
@@ -36,7 +36,7 @@ export function ResidentSections({
       {status !== 'invited' && (
         <SegmentedControl
           label={t('detail.sectionLabel')}
-          options={sections.map((value) => ({
+          options={SECTIONS.map((value) => ({
             value,
             label: t(`detail.${value}`),
           }))}

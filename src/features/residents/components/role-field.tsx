@@ -8,7 +8,7 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 
 type Role = Schemas['Resident']['role'];
 
-const roles: Role[] = ['resident', 'manager'];
+const ROLES: Role[] = ['resident', 'manager'];
 
 interface RoleFieldProps {
   value: Role;
@@ -26,7 +26,7 @@ export function RoleField({ value, onChange }: RoleFieldProps): ReactElement {
         aria-label={t('role.label')}
         style={styles.options}
       >
-        {roles.map((role) => {
+        {ROLES.map((role) => {
           const isSelected = role === value;
           return (
             <PressableScale

@@ -5,7 +5,7 @@ import type { Schemas } from '../../../api';
 import { Avatar, IconTile, ListRow } from '../../../components';
 import { formatResidentUnit, formatUnitAndEmail } from '../format-resident';
 
-const skipIcons = {
+const iconBySkipReason = {
   existing: { icon: 'checkmark-circle-outline', tone: 'neutral' },
   duplicate: { icon: 'copy-outline', tone: 'neutral' },
   missing_email: { icon: 'mail-outline', tone: 'warning' },
@@ -35,7 +35,7 @@ export function RosterRow({
     <ListRow
       title={title}
       subtitle={t(`import.skipReason.${row.status}`, { email: row.email })}
-      leading={<IconTile {...skipIcons[row.status]} />}
+      leading={<IconTile {...iconBySkipReason[row.status]} />}
       value={t('import.row', { rowNumber: row.rowNumber })}
     />
   );

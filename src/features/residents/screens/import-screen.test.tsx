@@ -40,7 +40,7 @@ async function chooseFile(api: FakeApi, sizeBytes = 100) {
   return { ...app, pressButton };
 }
 
-describe('preview', () => {
+describe('ImportScreen preview', () => {
   it('sends no invite before the confirmation', async () => {
     const { api } = await chooseFile(createApi(createRows(2)));
 
@@ -56,7 +56,7 @@ describe('preview', () => {
     ['invalid_email', "“owner0@example.org” isn't an email address"],
     ['too_long', 'Name or unit is over 100 characters'],
   ] as const)(
-    'explains a row with status %s',
+    'shows the skip reason of a row with status %s',
     async (status, expectedReason) => {
       const { user } = await chooseFile(createApi(createRows(1, { status })));
 
@@ -66,7 +66,7 @@ describe('preview', () => {
     },
   );
 
-  it('says that the file has no email column', async () => {
+  it('shows the reason no_email_column', async () => {
     const api = createApi([]);
     api.failOperation('POST /invites/preview', {
       status: 400,
@@ -96,7 +96,7 @@ describe('preview', () => {
       errorCode: 'internal_error',
     });
     const { pressButton } = await chooseFile(api);
-    await screen.findByText("We couldn't read that file");
+    await screen.findByText("We couldn't upload that file");
     api.restoreOperation('POST /invites/preview');
 
     await pressButton('Retry');
@@ -105,7 +105,7 @@ describe('preview', () => {
   });
 });
 
-describe('import', () => {
+describe('ImportScreen import', () => {
   it('invites only the new rows', async () => {
     const rows = [
       ...createRows(1),

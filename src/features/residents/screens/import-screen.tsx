@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../../api';
+import { ApiError, useIsOffline } from '../../../api';
 import {
   Button,
   EmptyState,
@@ -68,7 +68,11 @@ export function ImportScreen(): ReactElement {
           <EmptyState
             icon="alert-circle-outline"
             tone="danger"
-            title={t('import.failedTitle')}
+            title={
+              preview.error instanceof ApiError && !isFileError(preview.error)
+                ? t('import.uploadFailedTitle')
+                : t('import.failedTitle')
+            }
             message={errorMessage}
             action={
               isFileError(preview.error)

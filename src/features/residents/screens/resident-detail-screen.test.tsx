@@ -22,8 +22,8 @@ async function renderDetail(
   return { ...app, pressButton };
 }
 
-describe('a member', () => {
-  it('is not suspended before the confirmation', async () => {
+describe('ResidentDetailScreen of a member', () => {
+  it('sends no suspension before the confirmation', async () => {
     const { api, pressButton } = await renderDetail();
 
     await pressButton('Suspend');
@@ -38,7 +38,7 @@ describe('a member', () => {
     ['active', 'Suspend', 'Suspended'],
     ['suspended', 'Reactivate', 'Active'],
   ] as const)(
-    'with status %s changes after %s to %s',
+    'changes status %s with %s to %s',
     async (status, action, expectedStatus) => {
       const { pressButton } = await renderDetail(createResident({ status }));
       await pressButton(action);
@@ -52,7 +52,7 @@ describe('a member', () => {
   it.each([
     '2 active guest passes will be revoked',
     'Still listed at Unit 22: Riya Patel',
-  ])('has a Remove sheet that says "%s"', async (expectedText) => {
+  ])('shows "%s" in the Remove sheet', async (expectedText) => {
     const otherUnitResidents = [createResident({ name: 'Riya Patel' })];
     const { pressButton } = await renderDetail(
       createResident({ activePassCount: 2, otherUnitResidents }),
@@ -63,7 +63,7 @@ describe('a member', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('leaves the list after a removal', async () => {
+  it('returns to a list without the member after a removal', async () => {
     const { pressButton } = await renderDetail();
     await pressButton('Remove');
 
@@ -116,23 +116,20 @@ describe('a member', () => {
   it.each([
     ['Passes', 'GET /passes'],
     ['Activity', 'GET /events'],
-  ] as const)(
-    'has the tab %s, filtered by their membership',
-    async (name, operation) => {
-      const resident = createResident();
-      const { api, user } = await renderDetail(resident);
+  ] as const)('filters the tab %s by membershipId', async (name, operation) => {
+    const resident = createResident();
+    const { api, user } = await renderDetail(resident);
 
-      await user.press(await screen.findByRole('tab', { name }));
+    await user.press(await screen.findByRole('tab', { name }));
 
-      expect(api.getRequests(operation).at(-1)?.query.get('membershipId')).toBe(
-        resident.id,
-      );
-    },
-  );
+    expect(api.getRequests(operation).at(-1)?.query.get('membershipId')).toBe(
+      resident.id,
+    );
+  });
 });
 
-describe("the user's own membership", () => {
-  async function demoteSelf(api: FakeApi) {
+describe("ResidentDetailScreen of the user's own membership", () => {
+  async function selectOwnDemotion(api: FakeApi) {
     const ownResident = createResident({
       id: api.state.membership.id,
       role: 'manager',
@@ -143,13 +140,13 @@ describe("the user's own membership", () => {
     return app;
   }
 
-  it('explains why the only manager cannot be demoted', async () => {
+  it('shows last_manager in the editor', async () => {
     const api = new FakeApi({ role: 'manager' });
     api.failOperation('PATCH /residents/{membershipId}', {
       status: 409,
       errorCode: 'last_manager',
     });
-    const { pressButton } = await demoteSelf(api);
+    const { pressButton } = await selectOwnDemotion(api);
 
     await pressButton('Save');
 
@@ -159,7 +156,7 @@ describe("the user's own membership", () => {
   });
 
   it('warns before a demotion', async () => {
-    await demoteSelf(new FakeApi({ role: 'manager' }));
+    await selectOwnDemotion(new FakeApi({ role: 'manager' }));
 
     expect(
       screen.getByText(/You'll lose access to residents/),
@@ -167,7 +164,7 @@ describe("the user's own membership", () => {
   });
 });
 
-describe('an invite', () => {
+describe('ResidentDetailScreen of an invite', () => {
   it('changes from Expired to Invited after Resend', async () => {
     const { pressButton } = await renderDetail(
       createInvite({ isInviteExpired: true }),
@@ -178,7 +175,7 @@ describe('an invite', () => {
     expect(await screen.findByText('Invited')).toBeOnTheScreen();
   });
 
-  it('leaves the list when canceled', async () => {
+  it('returns to a list without the invite after a cancellation', async () => {
     const { pressButton } = await renderDetail(createInvite());
     await pressButton('Cancel invite');
 
@@ -187,7 +184,7 @@ describe('an invite', () => {
     expect(await screen.findByText('No pending invites')).toBeOnTheScreen();
   });
 
-  it('that no longer exists says so', async () => {
+  it('shows the not-found state for a deleted invite', async () => {
     await renderApp({
       url: `/residents/${createId()}`,
       api: new FakeApi({ role: 'manager' }),

@@ -48,7 +48,7 @@ describe('ResidentListScreen', () => {
     expect(screen.queryByText('1 invite expired')).not.toBeOnTheScreen();
   });
 
-  it('leads to the tab that has the matches of a search', async () => {
+  it('links to the tab that has the matches of a search', async () => {
     const { user } = await renderApp({ url: '/residents', api: createApi() });
     await user.type(screen.getByRole('searchbox'), 'Lee');
 

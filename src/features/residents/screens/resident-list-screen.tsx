@@ -24,7 +24,7 @@ import {
   useResidentList,
 } from '../hooks/use-residents';
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 export function ResidentListScreen(): ReactElement {
   const { t } = useTranslation('residents');
@@ -35,7 +35,7 @@ export function ResidentListScreen(): ReactElement {
     LISTED_STATUSES.find((candidate) => candidate === params.status) ??
     'active';
   const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const list = useResidentList(status, search);
   const { data: counts, refetch: refetchCounts } = useResidentCounts(search);
   const invalidateResidents = useInvalidateResidents();
@@ -56,7 +56,7 @@ export function ResidentListScreen(): ReactElement {
     return counts
       ? t('list.statusWithCount', {
           status: label,
-          total: counts[`${segmentStatus}Count`],
+          count: counts[`${segmentStatus}Count`],
         })
       : label;
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Pill } from '../../../components';
 
-const statusTones = {
+const toneByStatus = {
   active: 'success',
   invited: 'info',
   expired: 'warning',
@@ -12,7 +12,7 @@ const statusTones = {
   removed: 'neutral',
 } as const;
 
-export function StatusPill({
+export function ResidentStatusPill({
   resident,
 }: {
   resident: Schemas['Resident'];
@@ -20,5 +20,5 @@ export function StatusPill({
   const { t } = useTranslation('residents');
   const status = resident.isInviteExpired ? 'expired' : resident.status;
 
-  return <Pill label={t(`status.${status}`)} tone={statusTones[status]} />;
+  return <Pill label={t(`status.${status}`)} tone={toneByStatus[status]} />;
 }

@@ -15,7 +15,7 @@ export class SimulatedNetwork implements Network {
     if (!isConnected) this.socket?.terminate();
   }
 
-  /** Holds back channel messages until `resumeChannel`, as a stalled link does. */
+  /** Buffers channel messages until `resumeChannel`, like a stalled connection. */
   pauseChannel(): void {
     this.socket?.pause();
   }

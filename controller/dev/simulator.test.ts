@@ -1,3 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startFakeServer, type FakeServer } from '../test/fake-server.js';
@@ -41,6 +44,16 @@ it('restores its unpaired controller instead of registering another', async () =
 
   expect(gates).toHaveLength(1);
   expect(server.registrationCount).toBe(1);
+});
+
+it('ignores a regular file in stateDirectory', async () => {
+  const server = await startFakeServer();
+  const stateDirectory = createTemporaryDirectory();
+  writeFileSync(join(stateDirectory, '.DS_Store'), '');
+
+  const { gates } = await startSimulator(server, stateDirectory);
+
+  expect(gates).toHaveLength(1);
 });
 
 it.each([

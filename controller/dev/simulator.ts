@@ -37,7 +37,8 @@ export class Simulator extends EventEmitter<{ change: [] }> {
     for (const credentials of seededCredentials) {
       this.startGate(createMemoryStateStore(credentials));
     }
-    for (const name of readdirSync(this.stateDirectory)) {
+    const entries = readdirSync(this.stateDirectory, { withFileTypes: true });
+    for (const { name } of entries.filter((entry) => entry.isDirectory())) {
       this.startGate(createFileStateStore(join(this.stateDirectory, name)));
     }
 

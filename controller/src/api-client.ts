@@ -97,7 +97,7 @@ export class ApiClient {
     }
   }
 
-  // The deadline prevents a late response from opening the gate for the next car.
+  // The deadline prevents a late response from opening the gate for a later vehicle.
   private retryUntilDeadline<Result>(
     sendRequest: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {

@@ -3,7 +3,7 @@ import type { Timing } from './timing.js';
 /**
  * Returns a random delay in the upper half of an exponentially growing range.
  * The jitter also applies at `maxBackoffMs`, so that controllers that lost the
- * same server do not reconnect in step.
+ * same server do not reconnect simultaneously.
  */
 export function getBackoffDelayMs(
   retryCount: number,

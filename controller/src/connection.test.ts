@@ -71,7 +71,7 @@ it('resets the delay after a successful connection', async () => {
   await expect.poll(() => listDelaysMs(logRecords)).toEqual([7.5, 7.5]);
 });
 
-it("keeps its secret through a proxy's 401", async () => {
+it("keeps its secret after a proxy's 401", async () => {
   const { server, stateStore, countLogRecords } = await startTestController();
   server.fault = 'proxy_401';
   server.closeChannels();

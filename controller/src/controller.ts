@@ -36,7 +36,7 @@ export interface Controller {
 
 export function startController(options: ControllerOptions): Controller {
   const { relay, codeReader, manualInput, display, logger } = options;
-  // The previous process may have died with the relay closed.
+  // The previous process may have crashed with the relay closed.
   relay.setClosed(false);
 
   const abortController = new AbortController();

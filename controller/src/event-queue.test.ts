@@ -39,7 +39,7 @@ it('repeats an upload with the same id after a lost response', async () => {
   expect(server.events).toEqual([server.events[0], server.events[0]]);
 });
 
-it("keeps an event through a proxy's 401", async () => {
+it("retries an upload after a proxy's 401", async () => {
   const { server, manualInput } = await startTestController();
   server.nextFaults.push('proxy_401');
 

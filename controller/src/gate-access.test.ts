@@ -50,7 +50,7 @@ describe('scans', () => {
   });
 
   it.each(['unreachable', 'proxy_401', 'proxy_200'] as const)(
-    'opens nothing under the fault %s',
+    'leaves the relay released under the fault %s',
     async (fault) => {
       const { server, codeReader, relay, scanOutcomes } =
         await startTestController({
@@ -67,7 +67,7 @@ describe('scans', () => {
     },
   );
 
-  it('does not spend a use while the relay is unavailable', async () => {
+  it('does not send a scan while the relay is unavailable', async () => {
     const { server, codeReader, relay, scanOutcomes } =
       await startTestController();
     vi.spyOn(relay, 'isAvailable').mockReturnValue(false);
@@ -95,7 +95,7 @@ describe('open commands', () => {
     ]);
   });
 
-  it('opens nothing for a command that arrives after its timeout', async () => {
+  it('leaves the relay released for a command that arrives after its timeout', async () => {
     const { server, relay, countLogRecords } = await startTestController();
 
     server.deliverCommand('timed-out-command');
@@ -115,7 +115,7 @@ describe('open commands', () => {
     expect(relay.values).toEqual(['0', '1', '0']);
   });
 
-  it('opens nothing for a command that was sent before a restart', async () => {
+  it('leaves the relay released for a command that was sent before a restart', async () => {
     const { server, stateStore, relay, stop } = await startTestController();
     server.createCommand('command');
     await expect.poll(() => relay.values).toEqual(['0', '1']);
@@ -128,7 +128,7 @@ describe('open commands', () => {
     expect(restarted.relay.values).toEqual(['0']);
   });
 
-  it("does not take a proxy's 200 for an accepted acknowledgement", async () => {
+  it("does not treat a proxy's 200 as an accepted acknowledgement", async () => {
     const { server, relay, countLogRecords } = await startTestController();
     server.fault = 'proxy_200';
 

@@ -19,7 +19,7 @@ export async function handleScan(
   qrPayload: string,
 ): Promise<ScanOutcome> {
   try {
-    // Checked first, so that a pass does not lose a use to a defective relay.
+    // Checked first, so that a defective relay does not increment usedCount.
     if (!context.relay.isAvailable()) throw new Error('Relay is unavailable');
     const { result, reason, openSeconds } =
       await context.api.validateScan(qrPayload);

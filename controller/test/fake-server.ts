@@ -12,7 +12,7 @@ export const VALID_PAYLOAD = 'G.VALID';
 
 /**
  * `unreachable` drops the request, `response_lost` processes it and drops the
- * response, `proxy_401` and `proxy_200` answer in the server's place.
+ * response, `proxy_401` and `proxy_200` respond without processing it.
  */
 type Fault = 'unreachable' | 'response_lost' | 'proxy_401' | 'proxy_200';
 

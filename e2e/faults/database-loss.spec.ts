@@ -7,7 +7,7 @@ import {
   getControllerStatus,
   inviteResident,
   isHealthy,
-  Load,
+  LoadGenerator,
   openGate,
   test,
 } from './harness/index.js';
@@ -16,9 +16,9 @@ const TERMINATION_COUNT = 10;
 
 async function terminateConnectionsRepeatedly(
   database: TestDatabase,
-  load: Load,
+  load: LoadGenerator,
 ): Promise<void> {
-  for (let count = 0; count < TERMINATION_COUNT; count++) {
+  for (let index = 0; index < TERMINATION_COUNT; index++) {
     await load.waitForSuccesses(20);
     await database.terminateConnections();
   }
@@ -37,7 +37,9 @@ test.describe('when every database connection is terminated under load', () => {
     controller,
   }) => {
     const { qrPayload } = await createGuestPass(manager, { maxUses: null });
-    const load = new Load(createScanSender(server.url, controller, qrPayload));
+    const load = new LoadGenerator(
+      createScanSender(server.url, controller, qrPayload),
+    );
 
     await terminateConnectionsRepeatedly(database, load);
     const outcomes = await load.stop();
@@ -56,7 +58,7 @@ test.describe('when every database connection is terminated under load', () => {
     manager,
   }) => {
     const pass = await createGuestPass(manager);
-    const load = new Load((index) =>
+    const load = new LoadGenerator((index) =>
       manager.api.PATCH('/passes/{passId}', {
         params: { path: { passId: pass.id } },
         body: { note: `Edit ${index}` },

@@ -7,15 +7,16 @@ import {
   getControllerStatus,
   getData,
   listCommandStates,
-  Load,
+  LoadGenerator,
   openGate,
+  startPendingOpen,
   test,
 } from './harness/index.js';
 
 /** Covers two runs of the minute sweep. */
 const SWEEP_TIMEOUT_MS = 150_000;
 
-test.describe('when the instance that took an open is killed', () => {
+test.describe('when the instance that received an open request is killed', () => {
   test('the other instance accepts the acknowledgement and logs the open', async ({
     database,
     startInstance,
@@ -25,16 +26,13 @@ test.describe('when the instance that took an open is killed', () => {
   }) => {
     const instance = await startInstance();
     controller.network.pauseChannel();
-    const request = openGate(
-      createApi(instance.url, manager.sessionToken),
-      gate.id,
-    ).catch(() => 'no_response');
-    await expect.poll(() => listCommandStates(database)).toEqual(['pending']);
+    const api = createApi(instance.url, manager.sessionToken);
+const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await instance.stop('SIGKILL');
     controller.network.resumeChannel();
 
-    expect(await request).toBe('no_response');
+    expect(await outcome).toBe('no_response');
     await expect.poll(() => controller.relayClosureCount).toBe(1);
     const events = await getData(manager.api.GET('/events'));
     expect(events.items).toMatchObject([{ type: 'app_open' }]);
@@ -50,15 +48,12 @@ test.describe('when the instance that took an open is killed', () => {
     test.slow();
     const instance = await startInstance();
     controller.setAcknowledging(false);
-    const request = openGate(
-      createApi(instance.url, manager.sessionToken),
-      gate.id,
-    ).catch(() => 'no_response');
-    await expect.poll(() => listCommandStates(database)).toEqual(['pending']);
+    const api = createApi(instance.url, manager.sessionToken);
+const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await instance.stop('SIGKILL');
 
-    expect(await request).toBe('no_response');
+    expect(await outcome).toBe('no_response');
     await expect
       .poll(() => listCommandStates(database), { timeout: SWEEP_TIMEOUT_MS })
       .toEqual(['timed_out']);
@@ -78,21 +73,18 @@ test.describe("when the instance that holds the controller's socket is killed", 
     gate,
     controller,
   }) => {
-    const survivor = await startInstance();
+    const otherInstance = await startInstance();
     controller.setAcknowledging(false);
-    const request = openGate(
-      createApi(survivor.url, manager.sessionToken),
-      gate.id,
-    );
-    await expect.poll(() => listCommandStates(database)).toEqual(['pending']);
+    const api = createApi(otherInstance.url, manager.sessionToken);
+const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await server.stop('SIGKILL');
 
-    expect(await request).toBe('command_timed_out');
+    expect(await outcome).toBe('command_timed_out');
     expect(await listCommandStates(database)).toEqual(['timed_out']);
   });
 
-  test('the controller reads offline until it reaches the other instance', async ({
+  test('the controller's status is offline until it connects to the other instance', async ({
     server,
     startInstance,
     proxy,
@@ -100,12 +92,12 @@ test.describe("when the instance that holds the controller's socket is killed", 
     gate,
     controller,
   }) => {
-    const survivor = await startInstance();
-    const api = createApi(survivor.url, manager.sessionToken);
+    const otherInstance = await startInstance();
+    const api = createApi(otherInstance.url, manager.sessionToken);
 
     await server.stop('SIGKILL');
     await expect.poll(() => getControllerStatus(api)).toBe('offline');
-    proxy.targetUrl = survivor.url;
+    proxy.targetUrl = otherInstance.url;
 
     await expect.poll(() => getControllerStatus(api)).toBe('online');
     expect(await openGate(api, gate.id)).toBe('acked');
@@ -114,7 +106,7 @@ test.describe("when the instance that holds the controller's socket is killed", 
 });
 
 test.describe('when an instance is killed during scans', () => {
-  test('the other instance answers every scan', async ({
+  test('the other instance returns 200 for every scan', async ({
     server,
     startInstance,
     manager,
@@ -122,10 +114,10 @@ test.describe('when an instance is killed during scans', () => {
   }) => {
     const instance = await startInstance();
     const { qrPayload } = await createGuestPass(manager, { maxUses: null });
-    const interruptedLoad = new Load(
+    const interruptedLoad = new LoadGenerator(
       createScanSender(instance.url, controller, qrPayload),
     );
-    const load = new Load(createScanSender(server.url, controller, qrPayload));
+    const load = new LoadGenerator(createScanSender(server.url, controller, qrPayload));
     await interruptedLoad.waitForSuccesses(50);
 
     await instance.stop('SIGKILL');
@@ -144,7 +136,7 @@ test.describe('when an instance is killed during scans', () => {
   }) => {
     const instance = await startInstance();
     const { qrPayload } = await createGuestPass(manager, { maxUses: null });
-    const load = new Load(
+    const load = new LoadGenerator(
       createScanSender(instance.url, controller, qrPayload),
     );
     await load.waitForSuccesses(50);
@@ -162,7 +154,7 @@ test.describe('when an instance is killed during scans', () => {
   });
 });
 
-test('an instance that receives SIGTERM answers its pending open and exits with 0', async ({
+test('an instance that receives SIGTERM completes its pending open and exits with 0', async ({
   database,
   startInstance,
   manager,
@@ -171,15 +163,12 @@ test('an instance that receives SIGTERM answers its pending open and exits with 
 }) => {
   const instance = await startInstance();
   controller.network.pauseChannel();
-  const request = openGate(
-    createApi(instance.url, manager.sessionToken),
-    gate.id,
-  );
-  await expect.poll(() => listCommandStates(database)).toEqual(['pending']);
+  const api = createApi(instance.url, manager.sessionToken);
+const { outcome } = await startPendingOpen(database, api, gate.id);
 
   const exitCode = instance.stop('SIGTERM');
   controller.network.resumeChannel();
 
-  expect(await request).toBe('acked');
+  expect(await outcome).toBe('acked');
   expect(await exitCode).toBe(0);
 });

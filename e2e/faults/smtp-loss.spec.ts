@@ -39,8 +39,8 @@ test.describe('while the SMTP server is stopped', () => {
   });
 });
 
-test.describe('once the SMTP server is back', () => {
-  test('an invite that was created meanwhile is delivered', async ({
+test.describe('after the SMTP server restarts', () => {
+  test('an invite that was created during the outage is delivered', async ({
     server,
     smtp,
     manager,

@@ -67,7 +67,7 @@
             <rect class="post" x="35" y="92" width="24" height="26" rx="6" />
             <rect class="pivot" x="41" y="99" width="12" height="12" rx="2" />
           </svg>
-          <figcaption role="status">
+          <figcaption aria-live="polite">
             <strong data-part="barrier"></strong>
             <span class="caption" data-part="relay"></span>
           </figcaption>

@@ -137,6 +137,7 @@ input[name='text'] {
   color: inherit;
   background: transparent;
   font: inherit;
+  text-overflow: ellipsis;
 }
 input::placeholder {
   color: var(--text-secondary);

@@ -17,39 +17,39 @@ function startInput(initialValue: '0' | '1') {
     onActivation,
   );
 
-  function holdValue(value: '0' | '1', durationMs: number): void {
+  function setValueFor(value: '0' | '1', durationMs: number): void {
     writeFileSync(valuePath, `${value}\n`);
     vi.advanceTimersByTime(durationMs);
   }
-  holdValue(initialValue, 100);
-  return { valuePath, onActivation, holdValue };
+  setValueFor(initialValue, 100);
+  return { valuePath, onActivation, setValueFor };
 }
 
 it('emits one activation for a contact that bounces and then stays active', () => {
-  const { onActivation, holdValue } = startInput('1');
+  const { onActivation, setValueFor } = startInput('1');
 
-  holdValue('0', 100);
-  holdValue('1', 20);
-  holdValue('0', 5_000);
+  setValueFor('0', 100);
+  setValueFor('1', 20);
+  setValueFor('0', 5_000);
 
   expect(onActivation).toHaveBeenCalledTimes(1);
 });
 
 it('emits again after the contact is released', () => {
-  const { onActivation, holdValue } = startInput('1');
+  const { onActivation, setValueFor } = startInput('1');
 
-  holdValue('0', 100);
-  holdValue('1', 100);
-  holdValue('0', 100);
+  setValueFor('0', 100);
+  setValueFor('1', 100);
+  setValueFor('0', 100);
 
   expect(onActivation).toHaveBeenCalledTimes(2);
 });
 
 it('ignores a pulse of 40 ms', () => {
-  const { onActivation, holdValue } = startInput('1');
+  const { onActivation, setValueFor } = startInput('1');
 
-  holdValue('0', 40);
-  holdValue('1', 100);
+  setValueFor('0', 40);
+  setValueFor('1', 100);
 
   expect(onActivation).not.toHaveBeenCalled();
 });
@@ -61,11 +61,11 @@ it('ignores a contact that is active at start', () => {
 });
 
 it('resumes after the value file was missing', () => {
-  const { valuePath, onActivation, holdValue } = startInput('1');
+  const { valuePath, onActivation, setValueFor } = startInput('1');
   rmSync(valuePath);
   vi.advanceTimersByTime(100);
 
-  holdValue('0', 100);
+  setValueFor('0', 100);
 
   expect(onActivation).toHaveBeenCalledTimes(1);
 });

@@ -52,11 +52,11 @@ describe('repeated reads', () => {
     return codes.filter((code) => code === 'G.ABC').length;
   }
 
-  it('counts a code once while it stays in front of the reader', async () => {
+  it('emits a code once while reads are less than 3 s apart', async () => {
     expect(await countScansOfReadsAt([0, 2_999, 5_998, 8_997])).toBe(1);
   });
 
-  it('counts a code again after it has been absent for 3 s', async () => {
+  it('emits a code again after it has been absent for 3 s', async () => {
     expect(await countScansOfReadsAt([0, 1_000, 4_000])).toBe(2);
   });
 });

@@ -41,7 +41,7 @@ export class SerialCodeReader extends EventEmitter<{
     if (this.port.isOpen) this.port.close();
   }
 
-  // Each port has its own parser, which discards a code cut off by a disconnect.
+  // Each port has its own parser, which discards a code truncated by a disconnect.
   private openPort(): SerialPort {
     const { devicePath, baudRate, logger } = this.options;
     const port = new SerialPort({ path: devicePath, baudRate });

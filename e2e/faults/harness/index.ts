@@ -2,7 +2,7 @@ export { createApi } from '../../harness/api.js';
 export { createGuestPass, expect, getData } from '../../harness/index.js';
 export { isHealthy } from '../../harness/server-process.js';
 export { test } from './fixtures.js';
-export { Load } from './load.js';
+export { LoadGenerator } from './load-generator.js';
 export {
   countPassUses,
   createScanSender,
@@ -10,4 +10,5 @@ export {
   inviteResident,
   listCommandStates,
   openGate,
+  startPendingOpen,
 } from './requests.js';

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { SimulatedController } from '../../../controller/dev/simulated-controller.js';
 import { createApi, getData, type Api } from '../../harness/api.js';
 import type { TestDatabase } from '../../harness/database.js';
@@ -9,6 +11,17 @@ export async function openGate(api: Api, gateId: string): Promise<string> {
     body: {},
   });
   return data ? data.state : error.errorCode;
+}
+
+/** Resolves once the command is pending. `outcome` is openGate's result, or no_response. */
+export async function startPendingOpen(
+  database: TestDatabase,
+  api: Api,
+  gateId: string,
+): Promise<{ outcome: Promise<string> }> {
+  const outcome = openGate(api, gateId).catch(() => 'no_response');
+  await expect.poll(() => listCommandStates(database)).toEqual(['pending']);
+  return { outcome };
 }
 
 export async function getControllerStatus(

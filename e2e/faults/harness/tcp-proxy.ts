@@ -3,9 +3,11 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 /** A loopback proxy between a controller and a server instance. */
 export class TcpProxy {
-  private readonly server = createServer((socket) => this.forward(socket));
+  private readonly server = createServer((socket) =>
+    this.forwardConnection(socket),
+  );
   private readonly sockets = new Set<Socket>();
-  private isSilent = false;
+  private isDroppingData = false;
 
   /** Changing `targetUrl` affects new connections only, as at a load balancer. */
   constructor(public targetUrl: string) {}
@@ -23,12 +25,12 @@ export class TcpProxy {
     this.sockets.forEach((socket) => socket.destroy());
   }
 
-  /** While silent, data is discarded and neither side learns that the other closed. */
-  setSilent(isSilent: boolean): void {
-    this.isSilent = isSilent;
+  /** While set, data is discarded and a close is not forwarded to the peer. */
+  setDroppingData(isDroppingData: boolean): void {
+    this.isDroppingData = isDroppingData;
   }
 
-  private forward(client: Socket): void {
+  private forwardConnection(client: Socket): void {
     const target = connect(Number(new URL(this.targetUrl).port), '127.0.0.1');
     this.copyData(client, target);
     this.copyData(target, client);
@@ -37,12 +39,12 @@ export class TcpProxy {
   private copyData(source: Socket, destination: Socket): void {
     this.sockets.add(source);
     source.on('data', (data) => {
-      if (!this.isSilent) destination.write(data);
+      if (!this.isDroppingData) destination.write(data);
     });
     source.on('error', () => source.destroy());
     source.on('close', () => {
       this.sockets.delete(source);
-      if (!this.isSilent) destination.end();
+      if (!this.isDroppingData) destination.end();
     });
   }
 }

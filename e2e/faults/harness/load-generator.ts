@@ -11,7 +11,7 @@ const ERROR_DELAY_MS = 100;
 type Outcome = number | 'no_response';
 
 /** Sends requests concurrently until it is stopped or has sent MAX_REQUEST_COUNT. */
-export class Load {
+export class LoadGenerator {
   /** The outcome of each request, by request index. */
   private readonly outcomes = new Map<number, Outcome>();
   private nextIndex = 0;
@@ -30,9 +30,9 @@ export class Load {
     return this.outcomes.size;
   }
 
-  /** Resolves once `count` more requests have succeeded, or the load has ended. */
-  async waitForSuccesses(count: number): Promise<void> {
-    const expectedCount = this.countSuccesses() + count;
+  /** Resolves once `successCount` more requests have succeeded, or the load has ended. */
+  async waitForSuccesses(successCount: number): Promise<void> {
+    const expectedCount = this.countSuccesses() + successCount;
     while (this.countSuccesses() < expectedCount && this.isRunning) {
       await delay(10);
     }

@@ -8,25 +8,31 @@ import {
   test,
 } from './harness/index.js';
 
-/** Covers the controller's heartbeat timeout and a handshake that gets no answer. */
+/** Covers the controller's heartbeat timeout and a handshake that gets no response. */
 const RECONNECT_TIMEOUT_MS = 90_000;
 
-test.describe("when the controller's link goes silent", () => {
-  test('both ends notice, and an open is refused without a command', async ({
+test.describe("when the controller's link drops every packet", () => {
+  test('the controller detects the loss', async ({ proxy, controller }) => {
+    proxy.setDroppingData(true);
+
+    await expect
+      .poll(() => controller.status.state, { timeout: RECONNECT_TIMEOUT_MS })
+      .toBe('offline');
+  });
+
+  test('an open that is sent after detection is refused without a command', async ({
     database,
     proxy,
     manager,
     gate,
     controller,
   }) => {
-    proxy.setSilent(true);
-
+    proxy.setDroppingData(true);
     await expect.poll(() => getControllerStatus(manager.api)).toBe('offline');
-    await expect
-      .poll(() => controller.status.state, { timeout: RECONNECT_TIMEOUT_MS })
-      .toBe('offline');
+
     expect(await openGate(manager.api, gate.id)).toBe('controller_offline');
     expect(await listCommandStates(database)).toEqual([]);
+    expect(controller.relayClosureCount).toBe(0);
   });
 
   test('an open that is sent before detection times out', async ({
@@ -36,7 +42,7 @@ test.describe("when the controller's link goes silent", () => {
     gate,
     controller,
   }) => {
-    proxy.setSilent(true);
+    proxy.setDroppingData(true);
 
     expect(await openGate(manager.api, gate.id)).toBe('command_timed_out');
     expect(await listCommandStates(database)).toEqual(['timed_out']);
@@ -50,7 +56,7 @@ test.describe("when the controller's link goes silent", () => {
     controller,
   }) => {
     const { qrPayload } = await createGuestPass(manager);
-    proxy.setSilent(true);
+    proxy.setDroppingData(true);
 
     const outcome = await controller.scanCode(qrPayload);
 
@@ -61,16 +67,16 @@ test.describe("when the controller's link goes silent", () => {
     });
   });
 
-  test('the controller reconnects once the link returns', async ({
+  test('the controller reconnects once the link is restored', async ({
     proxy,
     manager,
     gate,
     controller,
   }) => {
-    proxy.setSilent(true);
+    proxy.setDroppingData(true);
     await expect.poll(() => getControllerStatus(manager.api)).toBe('offline');
 
-    proxy.setSilent(false);
+    proxy.setDroppingData(false);
 
     await expect
       .poll(() => getControllerStatus(manager.api), {

@@ -14,7 +14,7 @@ function getFromDevApp(path: string, inbox = createInbox()) {
   return supertest(devApp).get(path).set('Origin', PREVIEW_ORIGIN);
 }
 
-it('lets the preview read API responses and Retry-After', async () => {
+it('allows cross-origin reads of API responses and Retry-After', async () => {
   const { headers } = await getFromDevApp('/health').expect(200);
 
   expect(headers).toMatchObject({
@@ -23,7 +23,7 @@ it('lets the preview read API responses and Retry-After', async () => {
   });
 });
 
-it('lets no web page read the controller secrets', async () => {
+it('does not allow cross-origin reads of the controller secrets', async () => {
   const { headers } = await getFromDevApp('/dev/controllers').expect(200);
 
   expect(headers['access-control-allow-origin']).toBeUndefined();

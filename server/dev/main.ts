@@ -15,13 +15,14 @@ import {
   recordMail,
 } from './inbox/inbox.js';
 import { startSmtpSink } from './inbox/smtp-sink.js';
+import { TEST_LOGINS } from './seed/members.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import {
   printAddresses,
   printSignInCode,
   printTestLogins,
 } from './terminal-output.js';
-import { createThrowawayWalletSigners } from './throwaway-wallet-signers.js';
+import { createEphemeralWalletSigners } from './ephemeral-wallet-signers.js';
 
 const MAIL_FROM = 'Gatepost <gatepost@example.org>';
 
@@ -36,13 +37,14 @@ async function runDevServer(): Promise<void> {
     await seedEmptyDatabase(db, systemClock.getNow());
   }
 
+  const testLogins = config.shouldSeed ? TEST_LOGINS : [];
   const inbox = createInbox();
   const pushSender = createRecordingPushSender(inbox);
   const smtpSink = await startSmtpSink((mail) => {
     recordMail(inbox, mail);
     printSignInCode(mail);
   });
-  const inboxServer = createInboxApp(inbox).listen(
+  const inboxServer = createInboxApp(inbox, testLogins).listen(
     config.inboxPort,
     LOOPBACK_HOST,
   );
@@ -60,7 +62,7 @@ async function runDevServer(): Promise<void> {
       logger,
       mailSender: createSmtpMailSender(smtpSink.smtpUrl, MAIL_FROM),
       pushSenders: { ios: pushSender, android: pushSender },
-      walletSigners: createThrowawayWalletSigners(),
+      walletSigners: createEphemeralWalletSigners(),
     },
     {
       host: '0.0.0.0',

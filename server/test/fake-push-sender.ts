@@ -34,10 +34,9 @@ export class FakePushSender implements PushSender {
     this.messages.push(push);
   }
 
-  /** Rejects each send until the returned function is called. */
-  failWith(error: Error, deviceToken = ALL_DEVICES): () => void {
+  /** Rejects each send until clearFaults is called. */
+  failWith(error: Error, deviceToken = ALL_DEVICES): void {
     this.errors.set(deviceToken, error);
-    return () => this.errors.delete(deviceToken);
   }
 
   /** Keeps each send pending until the returned function is called. */
@@ -48,5 +47,11 @@ export class FakePushSender implements PushSender {
       new Promise((resolve) => (resumeSends = resolve)),
     );
     return resumeSends;
+  }
+
+  /** Later sends succeed immediately. Sends that are pending stay pending. */
+  clearFaults(): void {
+    this.errors.clear();
+    this.delays.clear();
   }
 }

@@ -16,8 +16,8 @@ const RESULT_BY_EVENT_TYPE = {
 export function usePushServer() {
   const pushSenders: PushSenders = {};
   const server = useTestServer({ pushSenders });
-  const runQuery = async (text: string) =>
-    (await server.db.$client.query(text)).rows;
+  const runQuery = async (statement: string) =>
+    (await server.db.$client.query(statement)).rows;
 
   beforeEach(() => {
     pushSenders.ios = new FakePushSender();
@@ -46,8 +46,8 @@ export function usePushServer() {
       return pushSenders.ios as FakePushSender;
     },
 
-    /** The titles of the pushes that `deviceToken` has once the due jobs have run. */
-    async getTitles(deviceToken: string) {
+    /** The titles of the pushes sent to `deviceToken` once the due jobs have run. */
+    async listTitles(deviceToken: string) {
       await waitForJobs();
       return this.sender.messages
         .filter((push) => push.deviceToken === deviceToken)
@@ -95,8 +95,8 @@ export async function registerDevice(
   return expoToken;
 }
 
-/** Turns on the named preferences, and the others off. */
-export async function enablePreferences(user: TestUser, names: string[]) {
+/** Enables the preferences in `names`, and disables the others. */
+export async function setEnabledPreferences(user: TestUser, names: string[]) {
   await user
     .put('/me/notification-preferences', {
       ownOpens: names.includes('ownOpens'),

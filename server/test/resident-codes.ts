@@ -1,7 +1,10 @@
 import { decodeJwt } from 'jose';
 import { Secret, TOTP } from 'otpauth';
+import { residentPasses } from '../src/db/schema/index.js';
 import type { ResidentPass } from '../src/features/resident-passes/schemas.js';
+import { generateScanToken } from '../src/secrets.js';
 import type { TestMember } from './fixtures.js';
+import type { TestServer } from './test-server.js';
 
 export async function fetchResidentPass(
   member: TestMember,
@@ -19,6 +22,21 @@ export function createResidentPayload(
     timestamp: time.getTime(),
   });
   return `R.${membershipId}.${totp}`;
+}
+
+/** Returns the payload of a Wallet code. The server needs no signer. */
+export async function insertWalletCode(
+  server: TestServer,
+  { membership }: TestMember,
+): Promise<string> {
+  const walletSerial = generateScanToken();
+  await server.db.insert(residentPasses).values({
+    membershipId: membership.id,
+    secret: 'gIaMkpiepKqwtrzCyM7U2uDm7PI=',
+    walletSerial,
+    walletPlatform: 'apple',
+  });
+  return `W.${walletSerial}`;
 }
 
 /** Reads the barcode of a Google Wallet pass. The server needs a Google signer. */

@@ -15,7 +15,7 @@ it('lists mail as JSON, newest first', async () => {
   recordMail(inbox, mail);
   recordMail(inbox, { ...mail, subject: 'Second' });
 
-  const { body } = await supertest(createInboxApp(inbox)).get('/messages');
+  const { body } = await supertest(createInboxApp(inbox, [])).get('/messages');
 
   expect(body).toMatchObject({
     mails: [{ subject: 'Second' }, mail],
@@ -23,11 +23,21 @@ it('lists mail as JSON, newest first', async () => {
   });
 });
 
-it('shows a subject as text', async () => {
+it('shows the test logins while a mail is open', async () => {
+  const inbox = createInbox();
+  recordMail(inbox, mail);
+  const testLogins = [{ email: 'priya@example.org', description: 'Manager' }];
+
+  const { text } = await supertest(createInboxApp(inbox, testLogins)).get('/');
+
+  expect(text).toContain('priya@example.org');
+});
+
+it('escapes HTML in a subject', async () => {
   const inbox = createInbox();
   recordMail(inbox, { ...mail, subject: '<u>Cedar Ridge' });
 
-  const { text } = await supertest(createInboxApp(inbox)).get('/');
+  const { text } = await supertest(createInboxApp(inbox, [])).get('/');
 
   expect(text).toContain('<strong>&lt;u&gt;Cedar Ridge</strong>');
 });

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import express, { type Express } from 'express';
 import { createAssetRouter } from '../../src/pages/assets.js';
-import { TEST_LOGINS } from '../seed/members.js';
+import type { TestLogin } from '../seed/members.js';
 import type { Inbox } from './inbox.js';
 
 const MAX_LISTED_MESSAGES = 100;
@@ -12,7 +12,7 @@ const eta = new Eta({ views: inboxDirectory });
 const timeFormat = new Intl.DateTimeFormat('en-US', { timeStyle: 'short' });
 
 /** Shows the inbox as a page at / and as JSON at /messages. */
-export function createInboxApp(inbox: Inbox): Express {
+export function createInboxApp(inbox: Inbox, testLogins: TestLogin[]): Express {
   const app = express();
   const getMessageCount = (): number =>
     inbox.mails.length + inbox.pushes.length;
@@ -34,7 +34,7 @@ export function createInboxApp(inbox: Inbox): Express {
         pushes: inbox.pushes.slice(0, MAX_LISTED_MESSAGES),
         selectedMail: requestedMail ?? inbox.mails[0],
         messageCount: getMessageCount(),
-        testLogins: TEST_LOGINS,
+        testLogins,
         timeFormat,
       }),
     );

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PushSender } from '../../src/features/push/push-sender.js';
 import type { Mail } from '../../src/mail/mail-sender.js';
 
-interface Receipt {
+interface MessageMetadata {
   id: string;
   receivedAt: Date;
 }
@@ -16,8 +16,8 @@ interface Push {
 
 /** What the server has sent since it started, newest first. */
 export interface Inbox {
-  mails: (Mail & Receipt)[];
-  pushes: (Push & Receipt)[];
+  mails: (Mail & MessageMetadata)[];
+  pushes: (Push & MessageMetadata)[];
 }
 
 export function createInbox(): Inbox {
@@ -25,14 +25,14 @@ export function createInbox(): Inbox {
 }
 
 export function recordMail(inbox: Inbox, mail: Mail): void {
-  inbox.mails.unshift({ ...createReceipt(), ...mail });
+  inbox.mails.unshift({ ...createMetadata(), ...mail });
 }
 
 export function createRecordingPushSender(inbox: Inbox): PushSender {
   return {
     send(deviceToken, title, body, data) {
       inbox.pushes.unshift({
-        ...createReceipt(),
+        ...createMetadata(),
         deviceToken,
         title,
         body,
@@ -43,6 +43,6 @@ export function createRecordingPushSender(inbox: Inbox): PushSender {
   };
 }
 
-function createReceipt(): Receipt {
+function createMetadata(): MessageMetadata {
   return { id: randomUUID(), receivedAt: new Date() };
 }

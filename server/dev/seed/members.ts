@@ -13,7 +13,12 @@ export const MANAGER_EMAIL = 'priya@example.org';
 export const RESIDENT_EMAIL = 'dana@example.org';
 export const SUSPENDED_EMAIL = 'victor@example.org';
 
-export const TEST_LOGINS = [
+export interface TestLogin {
+  email: string;
+  description: string;
+}
+
+export const TEST_LOGINS: TestLogin[] = [
   { email: MANAGER_EMAIL, description: 'Priya Nair, manager' },
   { email: RESIDENT_EMAIL, description: 'Dana Kim, resident' },
   { email: 'amara@example.org', description: 'Amara Diallo, invited' },

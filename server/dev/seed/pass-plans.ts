@@ -14,17 +14,17 @@ export interface PassPlan {
   durationHours: number;
   maxUses: number | null;
   schedule?: WeeklySchedule;
-  /** Each offset here and below is in hours after startsAt. */
-  entryOffsets?: number[];
-  denials?: { offset: number; reason: string }[];
-  revocation?: { offset: number; revokerEmail: string };
+  /** Each offset, here and below, is relative to startsAt. */
+  entryOffsetHours?: number[];
+  denials?: { offsetHours: number; reason: string }[];
+  revocation?: { offsetHours: number; revokerEmail: string };
 }
 
 export function listPassPlans(now: DateTime): PassPlan[] {
   return [
     ...listCurrentResidentPlans(now).map(assignToResident),
     ...listEndedResidentPlans(now).map(assignToResident),
-    ...listNeighborPlans(now),
+    ...listOtherMemberPlans(now),
   ];
 }
 
@@ -44,8 +44,8 @@ function listCurrentResidentPlans(now: DateTime): ResidentPlan[] {
       startsAt: now.startOf('hour').minus({ hours: 2 }),
       durationHours: 10,
       maxUses: 2,
-      entryOffsets: [1.7],
-      denials: [{ offset: -0.15, reason: 'not_started' }],
+      entryOffsetHours: [1.7],
+      denials: [{ offsetHours: -0.15, reason: 'not_started' }],
     },
     {
       guestName: 'Grocery delivery',
@@ -61,8 +61,8 @@ function listCurrentResidentPlans(now: DateTime): ResidentPlan[] {
       maxUses: null,
       schedule: { weekdays: [2, 5], startTime: '08:00', endTime: '12:00' },
       // Tuesday and Friday morning, and Friday afternoon.
-      entryOffsets: [24 + 8.1, 4 * 24 + 8.4],
-      denials: [{ offset: 4 * 24 + 14.2, reason: 'outside_schedule' }],
+      entryOffsetHours: [24 + 8.1, 4 * 24 + 8.4],
+      denials: [{ offsetHours: 4 * 24 + 14.2, reason: 'outside_schedule' }],
     },
     {
       guestName: 'Birthday party',
@@ -87,16 +87,16 @@ function listEndedResidentPlans(now: DateTime): ResidentPlan[] {
       startsAt: getLocalTime(now, -3, 7),
       durationHours: 24,
       maxUses: 2,
-      entryOffsets: [2.3],
-      denials: [{ offset: 48.1, reason: 'expired' }],
+      entryOffsetHours: [2.3],
+      denials: [{ offsetHours: 48.1, reason: 'expired' }],
     },
     {
       guestName: 'Mom',
       startsAt: getLocalTime(now, -12, 10),
       durationHours: 72,
       maxUses: 3,
-      entryOffsets: [1.2, 9.6, 27.4],
-      denials: [{ offset: 32.8, reason: 'exhausted' }],
+      entryOffsetHours: [1.2, 9.6, 27.4],
+      denials: [{ offsetHours: 32.8, reason: 'exhausted' }],
     },
     {
       guestName: 'Window cleaners',
@@ -104,14 +104,14 @@ function listEndedResidentPlans(now: DateTime): ResidentPlan[] {
       startsAt: getLocalTime(now, -6, 8),
       durationHours: 48,
       maxUses: 4,
-      denials: [{ offset: 25.2, reason: 'revoked' }],
-      revocation: { offset: 3, revokerEmail: RESIDENT_EMAIL },
+      denials: [{ offsetHours: 25.2, reason: 'revoked' }],
+      revocation: { offsetHours: 3, revokerEmail: RESIDENT_EMAIL },
     },
   ];
 }
 
-function listNeighborPlans(now: DateTime): PassPlan[] {
-  const planVisit = (
+function listOtherMemberPlans(now: DateTime): PassPlan[] {
+  const createVisitPlan = (
     hostEmail: string,
     guestName: string,
     dayOffset: number,
@@ -122,33 +122,37 @@ function listNeighborPlans(now: DateTime): PassPlan[] {
     startsAt: getLocalTime(now, dayOffset, 9),
     durationHours: 24,
     maxUses: 2,
-    entryOffsets: dayOffset < 0 ? [2.45] : [],
+    entryOffsetHours: dayOffset < 0 ? [2.45] : [],
     ...overrides,
   });
   const weekLongStay = { durationHours: 7 * 24, maxUses: 10 };
   return [
-    planVisit(MANAGER_EMAIL, 'Summit Roofing', -2, weekLongStay),
-    planVisit(MANAGER_EMAIL, 'Fire inspector', 3),
-    planVisit(MANAGER_EMAIL, 'Anand Nair', -18, { entryOffsets: [3.1, 10.6] }),
-    planVisit('sam@example.org', 'Chloé Martin', -1, weekLongStay),
-    planVisit('tess@example.org', '王小明', -4, weekLongStay),
-    planVisit('yusuf@example.org', 'Piano tuner', 1),
-    planVisit('grace@example.org', 'Bayside Plumbing', -8),
-    planVisit('keiko@example.org', 'Furniture delivery', -15, { maxUses: 1 }),
-    planVisit('jamal@example.org', 'Book club', -22, {
+    createVisitPlan(MANAGER_EMAIL, 'Summit Roofing', -2, weekLongStay),
+    createVisitPlan(MANAGER_EMAIL, 'Fire inspector', 3),
+    createVisitPlan(MANAGER_EMAIL, 'Anand Nair', -18, {
+      entryOffsetHours: [3.1, 10.6],
+    }),
+    createVisitPlan('sam@example.org', 'Chloé Martin', -1, weekLongStay),
+    createVisitPlan('tess@example.org', '王小明', -4, weekLongStay),
+    createVisitPlan('yusuf@example.org', 'Piano tuner', 1),
+    createVisitPlan('grace@example.org', 'Bayside Plumbing', -8),
+    createVisitPlan('keiko@example.org', 'Furniture delivery', -15, {
+      maxUses: 1,
+    }),
+    createVisitPlan('jamal@example.org', 'Book club', -22, {
       maxUses: null,
-      entryOffsets: [9.8, 9.9, 10.05, 10.2, 10.3],
+      entryOffsetHours: [9.8, 9.9, 10.05, 10.2, 10.3],
     }),
-    planVisit('rosa@example.org', 'Elena Delgado', -27),
-    planVisit('rob@example.org', 'Moving crew', -9, {
+    createVisitPlan('rosa@example.org', 'Elena Delgado', -27),
+    createVisitPlan('rob@example.org', 'Moving crew', -9, {
       ...weekLongStay,
-      denials: [{ offset: 49.5, reason: 'revoked' }],
-      revocation: { offset: 30, revokerEmail: MANAGER_EMAIL },
+      denials: [{ offsetHours: 49.5, reason: 'revoked' }],
+      revocation: { offsetHours: 30, revokerEmail: MANAGER_EMAIL },
     }),
-    planVisit(SUSPENDED_EMAIL, 'Dog walker', -20, {
+    createVisitPlan(SUSPENDED_EMAIL, 'Dog walker', -20, {
       durationHours: 29 * 24,
       maxUses: null,
-      denials: [{ offset: 18 * 24 + 2.2, reason: 'suspended' }],
+      denials: [{ offsetHours: 18 * 24 + 2.2, reason: 'suspended' }],
     }),
   ];
 }

@@ -37,13 +37,13 @@ export async function insertPassWithEvents(
         startsAt: plan.startsAt.toJSDate(),
         expiresAt: getTimeAtOffset(plan, plan.durationHours),
         maxUses: plan.maxUses,
-        usedCount: plan.entryOffsets?.length ?? 0,
+        usedCount: plan.entryOffsetHours?.length ?? 0,
         schedule: plan.schedule,
         token: generateScanToken(),
         status: getPlannedStatus(plan, context.now),
         revokedBy:
           revocation && getMember(context, revocation.revokerEmail).userId,
-        revokedAt: revocation && getTimeAtOffset(plan, revocation.offset),
+        revokedAt: revocation && getTimeAtOffset(plan, revocation.offsetHours),
         createdAt: createdAt.toJSDate(),
       })
       .returning(),
@@ -54,22 +54,22 @@ export async function insertPassWithEvents(
     ...getActorColumns(host),
     passId: pass.id,
   };
-  const entries = (plan.entryOffsets ?? []).map(
-    (offset, index): NewGateEvent => ({
+  const entries = (plan.entryOffsetHours ?? []).map(
+    (offsetHours, index): NewGateEvent => ({
       ...columns,
       type: 'guest_scan',
       result: 'opened',
       remainingUses: plan.maxUses === null ? null : plan.maxUses - index - 1,
-      at: getTimeAtOffset(plan, offset),
+      at: getTimeAtOffset(plan, offsetHours),
     }),
   );
   const denials = (plan.denials ?? []).map(
-    ({ offset, reason }): NewGateEvent => ({
+    ({ offsetHours, reason }): NewGateEvent => ({
       ...columns,
       type: 'denied_scan',
       result: 'denied',
       reason,
-      at: getTimeAtOffset(plan, offset),
+      at: getTimeAtOffset(plan, offsetHours),
     }),
   );
   for (const event of [...entries, ...denials]) {
@@ -81,7 +81,7 @@ function getPlannedStatus(plan: PassPlan, now: DateTime): GuestPass['status'] {
   if (plan.revocation) {
     return 'revoked';
   }
-  if (plan.entryOffsets?.length === plan.maxUses) {
+  if (plan.entryOffsetHours?.length === plan.maxUses) {
     return 'exhausted';
   }
   const expiresAt = getTimeAtOffset(plan, plan.durationHours);

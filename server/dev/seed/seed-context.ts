@@ -51,6 +51,6 @@ export function getLocalTime(
   return now.startOf('day').plus({ days: dayOffset }).set({ hour });
 }
 
-export function hasRandomChance(percentage: number): boolean {
-  return randomInt(100) < percentage;
+export function drawRandomBoolean(truePercentage: number): boolean {
+  return randomInt(100) < truePercentage;
 }

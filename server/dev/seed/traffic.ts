@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import {
   getActorColumns,
   getLocalTime,
-  hasRandomChance,
+  drawRandomBoolean,
   type EventSource,
   type JoinedMembership,
   type NewGateEvent,
@@ -13,7 +13,7 @@ const HISTORY_DAYS = 30;
 /** Suspended and removed members have no events more recent than this. */
 const INACTIVE_DAYS = 14;
 
-const TRIP_PERCENTAGE = 60;
+const DAILY_OPEN_PERCENTAGE = 60;
 const MAIN_GATE_PERCENTAGE = 75;
 const SCAN_PERCENTAGE = 35;
 const TIMEOUT_PERCENTAGE = 2;
@@ -33,19 +33,19 @@ function generateDayTraffic(
 ): NewGateEvent[] {
   const events = context.members
     .filter((member) => member.status === 'active' || daysAgo > INACTIVE_DAYS)
-    .filter(() => hasRandomChance(TRIP_PERCENTAGE))
+    .filter(() => drawRandomBoolean(DAILY_OPEN_PERCENTAGE))
     .map((member) =>
-      generateMemberEvent(pickOccurrence(context, daysAgo), member),
+      generateMemberEvent(generateGateAndTime(context, daysAgo), member),
     );
 
   events.push({
-    ...pickOccurrence(context, daysAgo),
+    ...generateGateAndTime(context, daysAgo),
     type: 'manual',
     result: 'opened',
   });
-  if (hasRandomChance(UNKNOWN_CODE_PERCENTAGE)) {
+  if (drawRandomBoolean(UNKNOWN_CODE_PERCENTAGE)) {
     events.push({
-      ...pickOccurrence(context, daysAgo),
+      ...generateGateAndTime(context, daysAgo),
       type: 'denied_scan',
       result: 'denied',
       reason: 'unknown',
@@ -54,17 +54,17 @@ function generateDayTraffic(
   return events;
 }
 
-type Occurrence = EventSource & { at: Date };
+type GateAndTime = EventSource & { at: Date };
 
 function generateMemberEvent(
-  occurrence: Occurrence,
+  gateAndTime: GateAndTime,
   member: JoinedMembership,
 ): NewGateEvent {
-  const columns = { ...occurrence, ...getActorColumns(member) };
-  if (hasRandomChance(SCAN_PERCENTAGE)) {
+  const columns = { ...gateAndTime, ...getActorColumns(member) };
+  if (drawRandomBoolean(SCAN_PERCENTAGE)) {
     return { ...columns, type: 'resident_scan', result: 'opened' };
   }
-  if (hasRandomChance(TIMEOUT_PERCENTAGE)) {
+  if (drawRandomBoolean(TIMEOUT_PERCENTAGE)) {
     return {
       ...columns,
       type: 'command_failed',
@@ -75,9 +75,12 @@ function generateMemberEvent(
   return { ...columns, type: 'app_open', result: 'opened' };
 }
 
-/** Picks a gate, and a time between 06:00 and 23:00. */
-function pickOccurrence(context: SeedContext, daysAgo: number): Occurrence {
-  const gate = hasRandomChance(MAIN_GATE_PERCENTAGE)
+/** Returns a random gate, and a random time between 06:00 and 23:00. */
+function generateGateAndTime(
+  context: SeedContext,
+  daysAgo: number,
+): GateAndTime {
+  const gate = drawRandomBoolean(MAIN_GATE_PERCENTAGE)
     ? context.mainGate
     : context.northGate;
   const hour = getLocalTime(context.now, -daysAgo, randomInt(6, 23));

@@ -28,8 +28,12 @@ section {
   gap: 8px;
 }
 
+.card + .label {
+  margin-top: 16px;
+}
+
 .message-list {
-  max-height: 80vh;
+  max-height: 36rem;
   overflow-y: auto;
 }
 
@@ -59,15 +63,37 @@ section {
   text-align: center;
 }
 
-iframe {
+.message-placeholder {
+  align-content: center;
+}
+
+iframe,
+.message-placeholder {
   width: 100%;
   height: 36rem;
 }
 
 summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
   padding: 14px 16px;
   font-weight: 600;
   cursor: pointer;
+}
+
+summary::after {
+  content: '';
+  width: 8px;
+  height: 8px;
+  margin-right: 4px;
+  border: solid var(--text-secondary);
+  border-width: 0 2px 2px 0;
+  transform: translateY(-2px) rotate(45deg);
+}
+
+[open] > summary::after {
+  transform: translateY(2px) rotate(-135deg);
 }
 
 pre {

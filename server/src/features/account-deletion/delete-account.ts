@@ -15,10 +15,8 @@ import {
   deleteCommunityRecords,
 } from '../communities/delete-community.js';
 import { prepareMembershipDeletion } from '../communities/prepare-membership-deletion.js';
-import {
-  assertNotLastManager,
-  lockCommunity,
-} from '../memberships/last-manager.js';
+import { assertNotLastManager } from '../memberships/last-manager.js';
+import { lockCommunity } from '../memberships/lock-community.js';
 import { lockUser } from '../users/lock-user.js';
 
 /**

@@ -42,7 +42,7 @@ it('lists every Android signing certificate in upper case', async () => {
 });
 
 it.each([APPLE_PATH, ANDROID_PATH])(
-  'answers 404 for %s without its variables',
+  'returns 404 for %s without its variables',
   async (path) => {
     await getFile(path, {}).expect(404);
   },

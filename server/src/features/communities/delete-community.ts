@@ -8,7 +8,7 @@ import {
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
-import { lockCommunity } from '../memberships/last-manager.js';
+import { lockCommunity } from '../memberships/lock-community.js';
 import { prepareMembershipDeletion } from './prepare-membership-deletion.js';
 
 export async function deleteCommunity(

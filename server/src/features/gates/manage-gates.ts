@@ -5,7 +5,7 @@ import { sendNotification } from '../../db/notifications.js';
 import { controllers, gates } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../http/api-error.js';
-import { lockCommunity } from '../memberships/last-manager.js';
+import { lockCommunity } from '../memberships/lock-community.js';
 import { getGate, isCommunityGate, type GateResponse } from './list-gates.js';
 import type { createGateSchema, updateGateSchema } from './schemas.js';
 

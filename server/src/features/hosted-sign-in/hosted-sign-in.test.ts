@@ -78,7 +78,7 @@ describe('the sign-in page', () => {
     expect(response.text).not.toContain('<form');
   });
 
-  it('does not redirect to a foreign URI after a correct code', async () => {
+  it('does not redirect to an unregistered URI after a correct code', async () => {
     const email = createTestEmail();
     const signInCode = await requestCode(email);
 
@@ -90,21 +90,28 @@ describe('the sign-in page', () => {
     expect(response.headers.location).toBeUndefined();
   });
 
-  it('keeps an invalid email address in the field, as text', async () => {
+  it('shows an inline error for an invalid email address', async () => {
+    const response = await submitForm({ intent: 'send', email: 'dana' }).expect(
+      400,
+    );
+
+    expect(response.text).toContain('Enter an email address like');
+  });
+
+  it('keeps an invalid email address in the field, HTML-escaped', async () => {
     const response = await submitForm({
       intent: 'send',
       email: '"><b>dana',
     }).expect(400);
 
     expect(response.text).toContain('value="&quot;&gt;&lt;b&gt;dana"');
-    expect(response.text).toContain('Enter an email address like');
   });
 
   it.each([
     ['123', 'Enter the 6 digits'],
     ['123456', 'or has expired'],
   ])(
-    'explains the refusal of the code %s',
+    'shows an inline error for the code %s',
     async (signInCode, expectedText) => {
       const response = await submitForm({
         intent: 'verify',
@@ -127,7 +134,7 @@ describe('the sign-in page', () => {
     ).toHaveLength(2);
   });
 
-  it('says when the code cannot be sent', async () => {
+  it('shows an error when sending the mail fails', async () => {
     server.mailSender.error = new Error('connection refused');
 
     const response = await submitForm({

@@ -8,7 +8,7 @@ import {
 import type { Context } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../http/api-error.js';
 import { getInviteExpiry, isInviteExpired } from './invite-expiry.js';
-import { assertStatus } from './lock-membership.js';
+import { assertMembershipStatus } from './lock-membership.js';
 
 export async function acceptInvite(
   { db, clock }: Context,
@@ -19,7 +19,7 @@ export async function acceptInvite(
     const invite = await lockOwnInvite(transaction, user, membershipId);
     // A retry after a lost response succeeds.
     if (invite.status === 'active') return;
-    assertStatus(invite, ['invited']);
+    assertMembershipStatus(invite, ['invited']);
     const now = clock.getNow();
     if (isInviteExpired(invite, now)) {
       throw new ApiError(
@@ -40,9 +40,8 @@ export async function declineInvite(
   membershipId: string,
 ): Promise<void> {
   await db.transaction(async (transaction) => {
-    assertStatus(await lockOwnInvite(transaction, user, membershipId), [
-      'invited',
-    ]);
+    const invite = await lockOwnInvite(transaction, user, membershipId);
+    assertMembershipStatus(invite, ['invited']);
     await transaction
       .delete(memberships)
       .where(eq(memberships.id, membershipId));

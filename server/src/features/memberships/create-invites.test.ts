@@ -11,11 +11,11 @@ import {
 import { TestClient } from '../../../test/test-client.js';
 import { useTestServer } from '../../../test/test-server.js';
 import { consumeRateLimit } from '../../http/rate-limit.js';
-import { INVITE_LIMIT } from './invite-mail.js';
+import { INVITE_LIMIT } from './send-invites.js';
 
 const server = useTestServer();
 
-async function signIn(email: string) {
+async function signInAsInvitee(email: string) {
   await expect.poll(() => listMailsTo(server, email)).toHaveLength(1);
   await server.anonymous.post('/auth/code', { email }).expect(204);
   const signInCode = server.mailSender.getSignInCode(email);
@@ -28,8 +28,8 @@ async function signIn(email: string) {
   await client.get('/me').expect(200);
 }
 
-function createInvitees(count: number) {
-  return Array.from({ length: count }, () => ({
+function createInvitees(inviteeCount: number) {
+  return Array.from({ length: inviteeCount }, () => ({
     email: createTestEmail(),
     unit: '1',
   }));
@@ -40,7 +40,7 @@ describe('POST /invites', () => {
     const { manager } = await createTestCommunity(server);
     const { email } = await createTestInvite(manager, { unit: 'B-7' });
 
-    await signIn(email);
+    await signInAsInvitee(email);
 
     expect(await listResidents(manager, { search: email })).toMatchObject([
       { status: 'active', unit: 'B-7' },

@@ -3,13 +3,14 @@ import { memberships, type Membership } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
-import { getResident, type Resident } from './get-resident.js';
-import { sendInvites } from './invite-mail.js';
+import { getResident } from './get-resident.js';
 import type {
   createInviteSchema,
   inviteBatchResultSchema,
   inviteBatchSchema,
 } from './schemas.js';
+import type { Resident } from './select-residents.js';
+import { sendInvites } from './send-invites.js';
 
 type InviteInput = z.output<typeof createInviteSchema>;
 
@@ -37,10 +38,10 @@ export async function createInviteBatch(
     ...invite,
     role: 'resident',
   }));
-  const created = await insertInvites(context, manager, inputs);
+  const createdInvites = await insertInvites(context, manager, inputs);
   return {
-    createdCount: created.length,
-    skippedCount: invites.length - created.length,
+    createdCount: createdInvites.length,
+    skippedCount: invites.length - createdInvites.length,
   };
 }
 

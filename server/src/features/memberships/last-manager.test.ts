@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
   createTestCommunity,
@@ -6,7 +7,6 @@ import {
 } from '../../../test/fixtures.js';
 import { createTestInvite } from '../../../test/invites.js';
 import { useTestServer } from '../../../test/test-server.js';
-import { and, eq } from 'drizzle-orm';
 import { memberships } from '../../db/schema/index.js';
 
 const server = useTestServer();

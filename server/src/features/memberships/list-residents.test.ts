@@ -66,7 +66,7 @@ describe('GET /residents', () => {
     expect(await listResidents(manager, { search: '%' })).toEqual([]);
   });
 
-  it('continues between two residents with the same name', async () => {
+  it('pages between two residents with the same name', async () => {
     const { community, manager } = await createTestCommunity(server);
     await createTestMember(server, community.id, { name: 'Dana Kim' });
     const firstPage = (await manager.get('/residents', { limit: 1 })).body;

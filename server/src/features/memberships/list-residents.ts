@@ -5,16 +5,16 @@ import { memberships, type Membership } from '../../db/schema/index.js';
 import { containsText } from '../../db/search.js';
 import type { Context } from '../../dependencies.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import {
-  selectResidentRows,
-  toResident,
-  type Resident,
-} from './get-resident.js';
 import { matchesExpiredInvite } from './invite-expiry.js';
 import type {
   residentCountsSchema,
   residentListQuerySchema,
 } from './schemas.js';
+import {
+  selectResidentRows,
+  toResident,
+  type Resident,
+} from './select-residents.js';
 
 const sortKeySchema = z.tuple([
   z.string().refine((text) => !text.includes('\0')),
@@ -31,7 +31,7 @@ export async function listResidents(
     eq(memberships.communityId, manager.communityId),
     status ? eq(memberships.status, status) : ne(memberships.status, 'removed'),
     matchesSearch(search),
-    isAfterCursor(cursor),
+    matchesRowsAfterCursor(cursor),
   );
   const rows = await selectResidentRows(db, condition, limit + 1);
   const page = createPage(rows, limit, (row) => [
@@ -78,7 +78,7 @@ function matchesSearch(search: string | undefined): SQL | undefined {
   );
 }
 
-function isAfterCursor(cursor: string | undefined): SQL | undefined {
+function matchesRowsAfterCursor(cursor: string | undefined): SQL | undefined {
   if (cursor === undefined) return undefined;
   const [sortName, id] = decodeCursor(sortKeySchema, cursor);
   return sql`(${memberships.sortName}, ${memberships.id}) > (${sortName}, ${id})`;

@@ -2,11 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { memberships, type Membership } from '../../db/schema/index.js';
 import { ApiError, requireRecord } from '../../http/api-error.js';
-import { lockCommunity } from './last-manager.js';
+import { lockCommunity } from './lock-community.js';
 
 /**
  * Returns a membership of the manager's community, locked until `transaction`
- * ends. The community is always locked first, which rules out deadlocks.
+ * ends. The community is always locked first, which prevents deadlocks.
  */
 export async function lockMembership(
   transaction: Queryable,
@@ -27,7 +27,7 @@ export async function lockMembership(
   return requireRecord(membership, `membership ${membershipId}`);
 }
 
-export function assertStatus(
+export function assertMembershipStatus(
   membership: Membership,
   expectedStatuses: Membership['status'][],
 ): void {

@@ -64,7 +64,7 @@ describe('POST /invites/preview', () => {
     ]);
   });
 
-  it('says that no email column was found', async () => {
+  it('returns no_email_column for a file without an email column', async () => {
     const { manager } = await createTestCommunity(server);
 
     const response = await previewRoster(manager, 'Name,Phone\nAmy,555-0100');
@@ -90,7 +90,7 @@ describe('POST /invites/preview', () => {
 });
 
 describe('importing a roster', () => {
-  it('changes nothing the second time', async () => {
+  it('is idempotent', async () => {
     const { manager } = await createTestCommunity(server);
     const csv = 'Email,Unit\namy@example.com,4\nbo@example.com,5';
     await importRoster(manager, csv);

@@ -6,7 +6,7 @@ import {
   type Membership,
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
-import { isActivePassOf } from './get-resident.js';
+import { matchesActivePassesOf } from './get-resident.js';
 import { assertNotLastManager } from './last-manager.js';
 import { lockMembership } from './lock-membership.js';
 
@@ -33,7 +33,7 @@ export async function removeResident(
     await transaction
       .update(guestPasses)
       .set({ status: 'revoked', revokedBy: manager.userId, revokedAt: now })
-      .where(isActivePassOf(membershipId, now));
+      .where(matchesActivePassesOf(membershipId, now));
     await transaction
       .delete(residentPasses)
       .where(eq(residentPasses.membershipId, membershipId));

@@ -3,11 +3,12 @@ import type { z } from 'zod';
 import { memberships } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
-import { getResident, type Resident } from './get-resident.js';
+import { getResident } from './get-resident.js';
 import { matchesExpiredInvite } from './invite-expiry.js';
-import { INVITE_LIMIT, sendInvites } from './invite-mail.js';
-import { assertStatus, lockMembership } from './lock-membership.js';
+import { assertMembershipStatus, lockMembership } from './lock-membership.js';
 import type { resendResultSchema } from './schemas.js';
+import type { Resident } from './select-residents.js';
+import { INVITE_LIMIT, sendInvites } from './send-invites.js';
 
 export async function resendInvite(
   context: Context,
@@ -15,9 +16,8 @@ export async function resendInvite(
   membershipId: string,
 ): Promise<Resident> {
   await sendInvites(context, manager, 1, async (transaction) => {
-    assertStatus(await lockMembership(transaction, manager, membershipId), [
-      'invited',
-    ]);
+    const invite = await lockMembership(transaction, manager, membershipId);
+    assertMembershipStatus(invite, ['invited']);
     return transaction
       .update(memberships)
       .set({ invitedAt: context.clock.getNow(), invitedBy: manager.userId })
@@ -42,18 +42,20 @@ export async function resendExpiredInvites(
       ),
     )
     .limit(INVITE_LIMIT.maxCount);
-  const ids = expiredInvites.map(({ id }) => id);
-  const resent = await sendInvites(
+  const inviteIds = expiredInvites.map(({ id }) => id);
+  const resentInvites = await sendInvites(
     context,
     manager,
-    ids.length,
+    inviteIds.length,
     (transaction) =>
       transaction
         .update(memberships)
         .set({ invitedAt: now, invitedBy: manager.userId })
         // The repeated expiry check keeps concurrent requests from sending twice.
-        .where(and(inArray(memberships.id, ids), matchesExpiredInvite(now)))
+        .where(
+          and(inArray(memberships.id, inviteIds), matchesExpiredInvite(now)),
+        )
         .returning(),
   );
-  return { resentCount: resent.length };
+  return { resentCount: resentInvites.length };
 }

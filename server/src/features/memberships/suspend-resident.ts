@@ -5,9 +5,10 @@ import {
   type Membership,
 } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
-import { getResident, type Resident } from './get-resident.js';
+import { getResident } from './get-resident.js';
 import { assertNotLastManager } from './last-manager.js';
-import { assertStatus, lockMembership } from './lock-membership.js';
+import { assertMembershipStatus, lockMembership } from './lock-membership.js';
+import type { Resident } from './select-residents.js';
 
 export async function suspendResident(
   context: Context,
@@ -16,7 +17,7 @@ export async function suspendResident(
 ): Promise<Resident> {
   await context.db.transaction(async (transaction) => {
     const membership = await lockMembership(transaction, manager, membershipId);
-    assertStatus(membership, ['active', 'suspended']);
+    assertMembershipStatus(membership, ['active', 'suspended']);
     await assertNotLastManager(transaction, membership);
     await transaction
       .update(memberships)
@@ -33,7 +34,7 @@ export async function reactivateResident(
 ): Promise<Resident> {
   await context.db.transaction(async (transaction) => {
     const membership = await lockMembership(transaction, manager, membershipId);
-    assertStatus(membership, ['active', 'suspended']);
+    assertMembershipStatus(membership, ['active', 'suspended']);
     if (membership.status === 'active') return;
     // The Wallet serial is kept during the suspension, so that its scans are
     // denied with reason suspended. It must not become valid again.

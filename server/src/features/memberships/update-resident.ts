@@ -2,10 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { memberships, type Membership } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
-import { getResident, type Resident } from './get-resident.js';
+import { getResident } from './get-resident.js';
 import { assertNotLastManager } from './last-manager.js';
-import { assertStatus, lockMembership } from './lock-membership.js';
+import { assertMembershipStatus, lockMembership } from './lock-membership.js';
 import type { updateResidentSchema } from './schemas.js';
+import type { Resident } from './select-residents.js';
 
 export async function updateResident(
   context: Context,
@@ -15,7 +16,7 @@ export async function updateResident(
 ): Promise<Resident> {
   await context.db.transaction(async (transaction) => {
     const membership = await lockMembership(transaction, manager, membershipId);
-    assertStatus(membership, ['invited', 'active', 'suspended']);
+    assertMembershipStatus(membership, ['invited', 'active', 'suspended']);
     if (role === 'resident') {
       await assertNotLastManager(transaction, membership);
     }

@@ -140,8 +140,10 @@ it('signs a new JWT after ExpiredProviderToken', async () => {
   await expect(sendPush()).rejects.toThrow('ExpiredProviderToken');
   await expect(sendPush()).rejects.toThrow('ExpiredProviderToken');
 
-  const [first, second] = requests;
-  expect(second.headers.authorization).not.toBe(first.headers.authorization);
+  const [firstRequest, secondRequest] = requests;
+  expect(secondRequest.headers.authorization).not.toBe(
+    firstRequest.headers.authorization,
+  );
 });
 
 it('makes one request for a transient failure', async () => {

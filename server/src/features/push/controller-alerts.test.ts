@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { createTestCommunity } from '../../../test/fixtures.js';
 import {
-  enablePreferences,
+  setEnabledPreferences,
   registerDevice,
   usePushServer,
 } from '../../../test/push-fixtures.js';
@@ -38,7 +38,7 @@ async function runAlertTask() {
 it('alerts a manager whose preferences are all off', async () => {
   const { community, manager, gate, deviceToken } =
     await createOfflineController();
-  await enablePreferences(manager, []);
+  await setEnabledPreferences(manager, []);
 
   await runAlertTask();
 
@@ -57,7 +57,7 @@ it('does not alert before 2 minutes have passed', async () => {
 
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual([]);
+  expect(await push.listTitles(deviceToken)).toEqual([]);
 });
 
 it('does not alert a resident', async () => {
@@ -66,7 +66,7 @@ it('does not alert a resident', async () => {
 
   await runAlertTask();
 
-  expect(await push.getTitles(residentToken)).toEqual([]);
+  expect(await push.listTitles(residentToken)).toEqual([]);
 });
 
 it('does not alert a suspended manager', async () => {
@@ -75,7 +75,7 @@ it('does not alert a suspended manager', async () => {
 
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual([]);
+  expect(await push.listTitles(deviceToken)).toEqual([]);
 });
 
 it('does not alert for a controller that was unpaired', async () => {
@@ -84,7 +84,7 @@ it('does not alert for a controller that was unpaired', async () => {
 
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual([]);
+  expect(await push.listTitles(deviceToken)).toEqual([]);
 });
 
 it('alerts once per outage, also when runs overlap', async () => {
@@ -94,10 +94,10 @@ it('alerts once per outage, also when runs overlap', async () => {
   server.clock.advanceBy(MINUTE_MS);
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual(['Main gate is offline']);
+  expect(await push.listTitles(deviceToken)).toEqual(['Main gate is offline']);
 });
 
-it('alerts once when the controller returns', async () => {
+it('alerts once when the controller reconnects', async () => {
   const { controller, deviceToken } = await createOfflineController();
   await runAlertTask();
   await controller.connect();
@@ -105,37 +105,37 @@ it('alerts once when the controller returns', async () => {
   await runAlertTask();
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual([
+  expect(await push.listTitles(deviceToken)).toEqual([
     'Main gate is offline',
     'Main gate is back online',
   ]);
 });
 
-it('does not alert when the controller returns before an offline alert', async () => {
+it('does not alert when the controller reconnects before an offline alert', async () => {
   const { controller, deviceToken } = await createOfflineController();
   await controller.connect();
 
   await runAlertTask();
 
-  expect(await push.getTitles(deviceToken)).toEqual([]);
+  expect(await push.listTitles(deviceToken)).toEqual([]);
 });
 
-it('drops the retry of an offline alert after the controller returns', async () => {
+it('drops the retry of an offline alert after the controller reconnects', async () => {
   const { controller, deviceToken } = await createOfflineController();
-  const restoreSender = push.sender.failWith(
+  push.sender.failWith(
     new PushError('test failure', {
       kind: 'transient',
       retryAfterMs: MINUTE_MS,
     }),
   );
   await runAlertTask();
-  restoreSender();
+  push.sender.clearFaults();
   await controller.connect();
   await runAlertTask();
 
   await push.runRetryJobs();
 
-  expect(await push.getTitles(deviceToken)).toEqual([
+  expect(await push.listTitles(deviceToken)).toEqual([
     'Main gate is back online',
   ]);
 });

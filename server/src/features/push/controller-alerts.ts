@@ -21,7 +21,7 @@ import {
 export const CONTROLLER_ALERT_TASK = 'push_controller_alert';
 const OFFLINE_ALERT_DELAY_MS = 2 * MINUTE_MS;
 
-/** Enqueues one alert for each paired controller that has gone offline or returned. */
+/** Enqueues one alert for each paired controller that has disconnected or reconnected. */
 export async function raiseControllerAlerts({
   db,
   clock,
@@ -70,7 +70,7 @@ export async function raiseControllerAlerts({
   });
 }
 
-/** Returns no push once the alert is out of date, so a late retry cannot contradict a newer one. */
+/** Returns no push once the alert is stale, so a late retry cannot contradict a newer one. */
 export async function listControllerAlertPushes(
   db: Database,
   alert: ControllerAlert,

@@ -13,7 +13,7 @@ import { sendPush } from './send-push.js';
 export const RETRY_TASK = 'retry_push';
 /** The longest time for which a pending send occupies a worker of the job queue. */
 const WORKER_TIMEOUT_MS = 250;
-/** A send that is still pending after this time is made again. */
+/** A send that is still pending after this time is repeated. */
 const PENDING_SEND_TIMEOUT_MS = 30 * SECOND_MS;
 
 export const retryPayloadSchema = z.object({

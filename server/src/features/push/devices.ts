@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error.js';
 import type { SessionCaller } from '../auth/sessions.js';
 import type { DeviceRegistration } from './schemas.js';
 
-/** Replaces the session's token, and takes the token over from any other session. */
+/** Replaces the session's token, and reassigns the token from any other session. */
 export async function registerPushDevice(
   { db, clock }: Context,
   { user, sessionId }: SessionCaller,

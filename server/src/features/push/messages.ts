@@ -54,7 +54,7 @@ export function formatEventPush(
   const time = formatTime(event.at, event.timezone);
   const resident = formatResident(event);
   const gateAndTime = `${gateName}, ${time}.`;
-  const host = isActor ? undefined : `Host: ${resident}.`;
+  const hostSentence = isActor ? undefined : `Host: ${resident}.`;
   const openedTitle = `${isActor ? 'You' : resident} opened ${gateName}`;
 
   switch (event.type) {
@@ -66,24 +66,10 @@ export function formatEventPush(
       return createText(`${guestName ?? 'A guest'} has arrived`, [
         gateAndTime,
         formatRemainingUses(event.remainingUses),
-        host,
+        hostSentence,
       ]);
-    case 'denied_scan': {
-      const reason = event.reason ?? 'unknown';
-      if (reason === 'unknown') {
-        return createText('An unknown code was declined', [gateAndTime]);
-      }
-      return guestName === null
-        ? createText(`${resident} was declined`, [
-            gateAndTime,
-            RESIDENT_DENIAL_TEXTS[reason],
-          ])
-        : createText(`${guestName} was declined`, [
-            gateAndTime,
-            GUEST_DENIAL_TEXTS[reason],
-            host,
-          ]);
-    }
+    case 'denied_scan':
+      return formatDenialPush(event, gateAndTime, hostSentence);
     case 'manual':
       return createText(`${gateName} was opened on site`, [
         `By keypad, remote or exit sensor, ${time}.`,
@@ -112,6 +98,28 @@ export function formatControllerAlertPush(
         `${communityName}, ${time}.`,
         'The app and passes work again.',
       ]);
+}
+
+function formatDenialPush(
+  event: EventDetails,
+  gateAndTime: string,
+  hostSentence: string | undefined,
+): PushText {
+  const reason = event.reason ?? 'unknown';
+  if (reason === 'unknown') {
+    return createText('An unknown code was declined', [gateAndTime]);
+  }
+  if (event.guestName === null) {
+    return createText(`${formatResident(event)} was declined`, [
+      gateAndTime,
+      RESIDENT_DENIAL_TEXTS[reason],
+    ]);
+  }
+  return createText(`${event.guestName} was declined`, [
+    gateAndTime,
+    GUEST_DENIAL_TEXTS[reason],
+    hostSentence,
+  ]);
 }
 
 function createText(

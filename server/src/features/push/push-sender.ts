@@ -32,7 +32,7 @@ export type PushSenders = Partial<Record<PushPlatform, PushSender>>;
 export type PushFailure =
   /** A later attempt may succeed. */
   | { kind: 'transient'; retryAfterMs?: number }
-  /** The platform no longer knows the token. */
+  /** The token is no longer registered with the platform. */
   | { kind: 'unregistered'; unregisteredAt?: Date }
   /** A configuration or payload error; the token may still be valid. */
   | { kind: 'permanent' };

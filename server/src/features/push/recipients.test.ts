@@ -5,7 +5,7 @@ import {
   createTestSession,
 } from '../../../test/fixtures.js';
 import {
-  enablePreferences,
+  setEnabledPreferences,
   registerDevice,
   usePushServer,
 } from '../../../test/push-fixtures.js';
@@ -76,7 +76,7 @@ describe('recipients by role and preference', () => {
     async (role, preferences, expectedKinds) => {
       const community = await createTestCommunity(server);
       const member = community[role];
-      await enablePreferences(member, preferences);
+      await setEnabledPreferences(member, preferences);
       const deviceToken = await registerDevice(member);
 
       expect(await listPushedKinds(community, member, deviceToken)).toEqual(
@@ -98,7 +98,7 @@ describe('recipients by role and preference', () => {
       const member = await createTestMember(server, community.community.id, {
         role,
       });
-      await enablePreferences(member, preferences);
+      await setEnabledPreferences(member, preferences);
       const deviceToken = await registerDevice(member);
 
       expect(
@@ -119,7 +119,7 @@ describe('membership', () => {
 
       await controller.validateScan(pass.qrPayload);
 
-      expect(await push.getTitles(deviceToken)).toEqual([]);
+      expect(await push.listTitles(deviceToken)).toEqual([]);
     },
   );
 
@@ -127,13 +127,13 @@ describe('membership', () => {
     'sends nothing to a %s manager',
     async (status) => {
       const { manager, resident, gate } = await createTestCommunity(server);
-      await enablePreferences(manager, ALL_PREFERENCES);
+      await setEnabledPreferences(manager, ALL_PREFERENCES);
       const deviceToken = await registerDevice(manager);
       await manager.setStatus(status);
 
       await push.insertEvent(gate, resident);
 
-      expect(await push.getTitles(deviceToken)).toEqual([]);
+      expect(await push.listTitles(deviceToken)).toEqual([]);
     },
   );
 
@@ -141,12 +141,12 @@ describe('membership', () => {
     const { manager } = await createTestCommunity(server);
     const other = await createTestCommunity(server);
     await createTestMember(server, other.community.id, { testUser: manager });
-    await enablePreferences(manager, ALL_PREFERENCES);
+    await setEnabledPreferences(manager, ALL_PREFERENCES);
     const deviceToken = await registerDevice(manager);
 
     await push.insertEvent(other.gate, other.resident);
 
-    expect(await push.getTitles(deviceToken)).toEqual([]);
+    expect(await push.listTitles(deviceToken)).toEqual([]);
   });
 });
 
@@ -160,8 +160,10 @@ describe('devices', () => {
 
     await push.insertEvent(gate, resident);
 
-    expect(await push.getTitles(phoneToken)).toEqual(['You opened Main gate']);
-    expect(await push.getTitles(tabletToken)).toEqual(['You opened Main gate']);
+    expect(await push.listTitles(phoneToken)).toEqual(['You opened Main gate']);
+    expect(await push.listTitles(tabletToken)).toEqual([
+      'You opened Main gate',
+    ]);
   });
 
   it('skips a device whose platform has no sender', async () => {

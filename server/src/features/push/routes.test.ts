@@ -24,6 +24,7 @@ async function listDeviceTokens({ user }: TestUser) {
 describe('/me/notification-preferences', () => {
   const path = '/me/notification-preferences';
   const defaults = { ownOpens: true, guestEntries: true, allEvents: false };
+  const preferences = { ownOpens: false, guestEntries: true, allEvents: true };
 
   it('returns the defaults for a new user', async () => {
     const user = await createTestUser(server);
@@ -31,18 +32,20 @@ describe('/me/notification-preferences', () => {
     expect((await user.get(path)).body).toEqual(defaults);
   });
 
-  it("replaces the caller's preferences only", async () => {
+  it("replaces the caller's preferences", async () => {
     const user = await createTestUser(server);
-    const otherUser = await createTestUser(server);
-    const preferences = {
-      ownOpens: false,
-      guestEntries: true,
-      allEvents: true,
-    };
 
     await user.put(path, preferences).expect(200, preferences);
 
     expect((await user.get(path)).body).toEqual(preferences);
+  });
+
+  it("keeps another user's preferences", async () => {
+    const user = await createTestUser(server);
+    const otherUser = await createTestUser(server);
+
+    await user.put(path, preferences).expect(200);
+
     expect((await otherUser.get(path)).body).toEqual(defaults);
   });
 

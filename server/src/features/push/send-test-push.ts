@@ -48,11 +48,11 @@ export async function sendTestPush(
     notificationId: randomUUID(),
     expiresAt: getPushExpiry(clock.getNow()),
   };
-  const failure = await awaitWithTimeout(
+  const failureOrTimeout = await awaitWithTimeout(
     sendPush(context, sender, { ...TEST_PUSH_TEXT, device, data }),
     SEND_TIMEOUT_MS,
   );
-  if (failure) {
+  if (failureOrTimeout) {
     throw new ApiError(
       'push_failed',
       `the ${device.platform} push service did not accept the notification`,

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createTestCommunity, createTestGate } from '../../../test/fixtures.js';
 import {
-  enablePreferences,
+  setEnabledPreferences,
   registerDevice,
   usePushServer,
 } from '../../../test/push-fixtures.js';
@@ -40,11 +40,11 @@ it.each([
     server.clock.advanceBy(intervalMs);
     await scanPass();
 
-    expect(await push.getTitles(deviceToken)).toHaveLength(expectedCount);
+    expect(await push.listTitles(deviceToken)).toHaveLength(expectedCount);
   },
 );
 
-it('counts the minute from the last push, not from the last denial', async () => {
+it('measures the interval from the last push, not from the last denial', async () => {
   const { deviceToken, scanPass } = await createHostWithRevokedPass();
 
   await scanPass();
@@ -53,7 +53,7 @@ it('counts the minute from the last push, not from the last denial', async () =>
   server.clock.advanceBy(40_000);
   await scanPass();
 
-  expect(await push.getTitles(deviceToken)).toHaveLength(2);
+  expect(await push.listTitles(deviceToken)).toHaveLength(2);
 });
 
 it('sends one push for concurrent denials of a pass', async () => {
@@ -61,7 +61,7 @@ it('sends one push for concurrent denials of a pass', async () => {
 
   await Promise.all(Array.from({ length: 10 }, scanPass));
 
-  expect(await push.getTitles(deviceToken)).toHaveLength(1);
+  expect(await push.listTitles(deviceToken)).toHaveLength(1);
 });
 
 it("throttles each of a host's passes separately", async () => {
@@ -73,26 +73,26 @@ it("throttles each of a host's passes separately", async () => {
   await scanPass();
   await controller.validateScan(otherPass.qrPayload);
 
-  expect(await push.getTitles(deviceToken)).toEqual([
+  expect(await push.listTitles(deviceToken)).toEqual([
     'Maria Lopez was declined',
     'Tom Wu was declined',
   ]);
 });
 
-it("tells the host even while the gate's denials are throttled for managers", async () => {
+it("notifies the host while the gate's denials are throttled for managers", async () => {
   const { manager, controller, deviceToken, scanPass } =
     await createHostWithRevokedPass();
-  await enablePreferences(manager, ['allEvents']);
+  await setEnabledPreferences(manager, ['allEvents']);
   const managerToken = await registerDevice(manager);
   await controller.validateScan('not a pass');
   await push.waitForJobs();
 
   await scanPass();
 
-  expect(await push.getTitles(managerToken)).toEqual([
+  expect(await push.listTitles(managerToken)).toEqual([
     'An unknown code was declined',
   ]);
-  expect(await push.getTitles(deviceToken)).toEqual([
+  expect(await push.listTitles(deviceToken)).toEqual([
     'Maria Lopez was declined',
   ]);
 });
@@ -100,16 +100,16 @@ it("tells the host even while the gate's denials are throttled for managers", as
 it('throttles each gate separately for managers', async () => {
   const { community, manager, controller } = await createTestCommunity(server);
   const northGate = await createTestGate(server, community.id);
-  await enablePreferences(manager, ['allEvents']);
+  await setEnabledPreferences(manager, ['allEvents']);
   const deviceToken = await registerDevice(manager);
 
   await controller.validateScan('not a pass');
   await northGate.controller.validateScan('not a pass');
 
-  expect(await push.getTitles(deviceToken)).toHaveLength(2);
+  expect(await push.listTitles(deviceToken)).toHaveLength(2);
 });
 
-it('does not throttle arrivals', async () => {
+it('does not throttle guest_scan events', async () => {
   const { resident, controller } = await createTestCommunity(server);
   const deviceToken = await registerDevice(resident);
   const pass = await resident.createGuestPass({ maxUses: 2 });
@@ -117,7 +117,7 @@ it('does not throttle arrivals', async () => {
   await controller.validateScan(pass.qrPayload);
   await controller.validateScan(pass.qrPayload);
 
-  expect(await push.getTitles(deviceToken)).toHaveLength(2);
+  expect(await push.listTitles(deviceToken)).toHaveLength(2);
 });
 
 it('does not throttle a second run of the same job', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createThrowawayWalletSigners } from '../../../dev/throwaway-wallet-signers.js';
+import { createEphemeralWalletSigners } from '../../../dev/ephemeral-wallet-signers.js';
 import {
   createTestCommunity,
   createTestMember,
@@ -15,7 +15,7 @@ import {
 import { useTestServer } from '../../../test/test-server.js';
 import type { ResidentPass } from './schemas.js';
 
-const server = useTestServer({ walletSigners: createThrowawayWalletSigners() });
+const server = useTestServer({ walletSigners: createEphemeralWalletSigners() });
 
 async function regeneratePass(member: TestMember): Promise<ResidentPass> {
   return (await member.post('/me/resident-pass/regenerate').expect(200)).body;
@@ -67,13 +67,20 @@ describe('POST /me/resident-pass/regenerate', () => {
     expect((await server.anonymous.get(downloadPath)).status).toBe(404);
   });
 
-  it("ends the user's other sessions and keeps the caller's", async () => {
+  it("ends the user's other sessions", async () => {
     const { resident } = await createTestCommunity(server);
-    const lostPhone = await createTestSession(server, resident.user);
+    const otherSession = await createTestSession(server, resident.user);
 
     await regeneratePass(resident);
 
-    expect((await lostPhone.get('/me')).status).toBe(401);
+    expect((await otherSession.get('/me')).status).toBe(401);
+  });
+
+  it("keeps the caller's session", async () => {
+    const { resident } = await createTestCommunity(server);
+
+    await regeneratePass(resident);
+
     expect((await resident.get('/me')).status).toBe(200);
   });
 
@@ -90,7 +97,7 @@ describe('POST /me/resident-pass/regenerate', () => {
     expect(scan.result).toBe('denied');
   });
 
-  it("keeps another user's session and secret", async () => {
+  it("keeps another user's secret", async () => {
     const { resident, manager } = await createTestCommunity(server);
     const managerPass = await fetchResidentPass(manager);
 

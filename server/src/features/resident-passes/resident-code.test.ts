@@ -43,16 +43,19 @@ describe('scanning R.<membershipId>.<TOTP>', () => {
     [0, { result: 'opened' }],
     [1, { result: 'opened' }],
     [2, { result: 'denied', reason: 'expired' }],
-  ])('answers a code of step offset %d with %o', async (offset, expected) => {
-    const { controller, pass } = await createScanFixture();
-    const phoneTime = addMilliseconds(NOW, offset * STEP_MS);
+  ])(
+    'for a code of step offset %d, returns %o',
+    async (stepOffset, expectedScan) => {
+      const { controller, pass } = await createScanFixture();
+      const deviceTime = addMilliseconds(NOW, stepOffset * STEP_MS);
 
-    const scan = await controller.validateScan(
-      createResidentPayload(pass, phoneTime),
-    );
+      const scan = await controller.validateScan(
+        createResidentPayload(pass, deviceTime),
+      );
 
-    expect(scan).toMatchObject(expected);
-  });
+      expect(scan).toMatchObject(expectedScan);
+    },
+  );
 
   it('denies a code that is replayed 2 minutes later', async () => {
     const { controller, qrPayload } = await createScanFixture();
@@ -123,7 +126,7 @@ describe('scanning R.<membershipId>.<TOTP>', () => {
     },
   );
 
-  it('logs a code of another community as unknown, naming nobody', async () => {
+  it('logs a code of another community as unknown, without an actor', async () => {
     const { qrPayload } = await createScanFixture();
     const otherCommunity = await createTestCommunity(server);
 

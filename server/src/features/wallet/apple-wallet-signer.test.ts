@@ -6,10 +6,10 @@ import { join } from 'node:path';
 import { unzipSync } from 'fflate';
 import { PNG } from 'pngjs';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createThrowawayAppleCredentials } from '../../../dev/throwaway-wallet-credentials.js';
+import { createEphemeralAppleCredentials } from '../../../dev/ephemeral-wallet-credentials.js';
 import { createAppleWalletSigner } from './apple-wallet-signer.js';
 
-const credentials = createThrowawayAppleCredentials();
+const credentials = createEphemeralAppleCredentials();
 const signer = createAppleWalletSigner(credentials);
 const content = {
   membershipId: '5b0f0c7e-3f0a-4d0b-9a51-0c6f6f1f7a11',
@@ -86,10 +86,13 @@ describe('createPassFile', () => {
     ['logo.png', 32],
     ['logo@2x.png', 64],
     ['logo@3x.png', 96],
-  ])('includes %s at %d pixels', (fileName, size) => {
+  ])('includes %s at %d pixels', (fileName, sizePixels) => {
     const { width, height } = PNG.sync.read(readEntry(fileName));
 
-    expect({ width, height }).toEqual({ width: size, height: size });
+    expect({ width, height }).toEqual({
+      width: sizePixels,
+      height: sizePixels,
+    });
   });
 
   it('lists the SHA-1 digest of pass.json in the manifest', () => {

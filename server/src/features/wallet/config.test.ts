@@ -5,15 +5,15 @@ import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { decodeJwt } from 'jose';
 import { afterAll, describe, expect, it } from 'vitest';
-import { createThrowawayAppleCredentials } from '../../../dev/throwaway-wallet-credentials.js';
+import { createEphemeralAppleCredentials } from '../../../dev/ephemeral-wallet-credentials.js';
 import type { AppleWalletCredentials } from './apple-wallet-signer.js';
 import { createWalletSigners } from './config.js';
 
-const directory = mkdtempSync(join(tmpdir(), 'gatepost-wallet-config-'));
-afterAll(() => rmSync(directory, { recursive: true }));
+const keyDirectory = mkdtempSync(join(tmpdir(), 'gatepost-wallet-config-'));
+afterAll(() => rmSync(keyDirectory, { recursive: true }));
 
-const credentials = createThrowawayAppleCredentials();
-const expiredCredentials = createThrowawayAppleCredentials(
+const credentials = createEphemeralAppleCredentials();
+const expiredCredentials = createEphemeralAppleCredentials(
   new Date('2020-01-01T00:00:00Z'),
 );
 const content = {
@@ -25,7 +25,7 @@ const content = {
 };
 
 function writeKeyFile(fileName: string, text: string): string {
-  const path = join(directory, fileName);
+  const path = join(keyDirectory, fileName);
   writeFileSync(path, text);
   return path;
 }
@@ -56,7 +56,7 @@ describe('createWalletSigners', () => {
     expect(createWalletSigners({})).toEqual({});
   });
 
-  it('names the missing variable of a half-set group', () => {
+  it('names the missing variable of an incomplete group', () => {
     expect(() => createWalletSigners({ GOOGLE_WALLET_ISSUER_ID: '1' })).toThrow(
       'GOOGLE_WALLET_SERVICE_ACCOUNT_PATH',
     );
@@ -75,20 +75,33 @@ describe('createWalletSigners', () => {
 
   it.each([
     [
+      'the key of another certificate',
       { signerKey: expiredCredentials.signerKey },
       'APPLE_WALLET_KEY_PATH is not the key',
     ],
     [
+      'another issuer',
       { wwdrCertificate: expiredCredentials.wwdrCertificate },
       'APPLE_WALLET_WWDR_PATH is not the issuer',
     ],
-    [expiredCredentials, 'APPLE_WALLET_CERTIFICATE_PATH expired on Jan  1'],
-    [{ signerKey: 'not a key' }, 'holds an unencrypted PEM private key'],
-  ])('rejects invalid Apple credentials (%#)', (overrides, expectedMessage) => {
-    const environment = writeAppleFiles({ ...credentials, ...overrides });
+    [
+      'an expired certificate',
+      expiredCredentials,
+      'APPLE_WALLET_CERTIFICATE_PATH expired on Jan  1',
+    ],
+    [
+      'a malformed key',
+      { signerKey: 'not a key' },
+      'holds an unencrypted PEM private key',
+    ],
+  ])(
+    'rejects Apple credentials with %s',
+    (_defect, overrides, expectedMessage) => {
+      const environment = writeAppleFiles({ ...credentials, ...overrides });
 
-    expect(() => createWalletSigners(environment)).toThrow(expectedMessage);
-  });
+      expect(() => createWalletSigners(environment)).toThrow(expectedMessage);
+    },
+  );
 
   it('signs Google links as the configured service account', async () => {
     const { google } = createWalletSigners(

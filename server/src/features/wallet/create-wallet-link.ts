@@ -11,7 +11,8 @@ import {
 } from '../../secrets.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
 import { createResidentPassIfMissing } from '../resident-passes/get-resident-pass.js';
-import { findPassContent, WALLET_REQUEST_LIMIT } from './pass-content.js';
+import { findPassContent } from './pass-content.js';
+import { WALLET_REQUEST_LIMIT } from './request-limit.js';
 import type { WalletPlatform } from './schemas.js';
 import type { GoogleWalletSigner } from './wallet-signers.js';
 

@@ -1,7 +1,7 @@
 import { createPublicKey } from 'node:crypto';
 import { decodeJwt, jwtVerify } from 'jose';
 import { describe, expect, it } from 'vitest';
-import { createThrowawayGoogleCredentials } from '../../../dev/throwaway-wallet-credentials.js';
+import { createEphemeralGoogleCredentials } from '../../../dev/ephemeral-wallet-credentials.js';
 import { createGoogleWalletSigner } from './google-wallet-signer.js';
 import type { WalletPassContent } from './wallet-signers.js';
 
@@ -11,7 +11,7 @@ const LOGO_URL =
   'https://gate.cedar-ridge-homeowners-association.example.org/wallet/logo.png';
 
 const credentials = {
-  ...createThrowawayGoogleCredentials(),
+  ...createEphemeralGoogleCredentials(),
   serviceAccountEmail: LONGEST_SERVICE_ACCOUNT_EMAIL,
 };
 const signer = createGoogleWalletSigner(credentials);

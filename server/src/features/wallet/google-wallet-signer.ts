@@ -8,7 +8,7 @@ import {
 
 const SAVE_URL_PREFIX = 'https://pay.google.com/gp/v/save/';
 
-// Browsers may cut a save link whose JWT exceeds 1,800 characters. These
+// Browsers may truncate a save link whose JWT exceeds 1,800 characters. These
 // limits keep the JWT below that length for any community, resident and unit.
 const MAX_NAME_BYTES = 48;
 const MAX_UNIT_BYTES = 24;

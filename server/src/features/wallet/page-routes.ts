@@ -6,7 +6,8 @@ import type { Context } from '../../dependencies.js';
 import { consumeRateLimit } from '../../http/rate-limit.js';
 import { sendMessagePage, type MessagePage } from '../../pages/send-page.js';
 import { hashSecret } from '../../secrets.js';
-import { findPassContent, WALLET_REQUEST_LIMIT } from './pass-content.js';
+import { findPassContent } from './pass-content.js';
+import { WALLET_REQUEST_LIMIT } from './request-limit.js';
 import { readWalletImage } from './wallet-images.js';
 
 const EXPIRED_LINK_PAGE: MessagePage = {

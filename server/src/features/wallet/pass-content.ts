@@ -1,5 +1,4 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../db/database.js';
 import {
   communities,
@@ -7,15 +6,7 @@ import {
   residentPasses,
   users,
 } from '../../db/schema/index.js';
-import type { RateLimit } from '../../http/rate-limit.js';
 import type { WalletPassContent } from './wallet-signers.js';
-
-/** Per membership. Signing an Apple pass blocks the event loop. */
-export const WALLET_REQUEST_LIMIT: RateLimit = {
-  name: 'wallet requests',
-  maxCount: 60,
-  windowMs: HOUR_MS,
-};
 
 /** Returns undefined unless `condition` selects an active member with a Wallet code. */
 export async function findPassContent(

@@ -71,14 +71,10 @@ const numberedOwners = {
   ],
 };
 
-function createCsv(cells: string[][], options = {}) {
-  const { delimiter, newline, encoding, addBOM } = {
-    delimiter: ',',
-    newline: '\n',
-    encoding: 'utf-8',
-    addBOM: false,
-    ...options,
-  };
+function createCsv(
+  cells: string[][],
+  { delimiter = ',', newline = '\n', encoding = 'utf-8', addBOM = false },
+) {
   return encode(Papa.unparse(cells, { delimiter, newline }), encoding, {
     addBOM,
   });

@@ -8,18 +8,18 @@ const PASS_TYPE_ID = 'pass.test.gatepost';
 const TEAM_ID = 'TEAMID1234';
 const USER_ID_OID = '0.9.2342.19200300.100.1.1';
 
-interface CertificateParty {
+interface CertificateEntity {
   name: forge.pki.CertificateField[];
   key: forge.pki.rsa.PrivateKey;
 }
 
-export function createThrowawayAppleCredentials(
+export function createEphemeralAppleCredentials(
   expiresAt: Date = DateTime.now().plus({ years: 1 }).toJSDate(),
 ): AppleWalletCredentials {
-  const authority = createCertificateParty([
-    { shortName: 'CN', value: 'Throwaway WWDR' },
+  const authority = createCertificateEntity([
+    { shortName: 'CN', value: 'Ephemeral WWDR' },
   ]);
-  const signer = createCertificateParty([
+  const signer = createCertificateEntity([
     { type: USER_ID_OID, name: 'userId', value: PASS_TYPE_ID },
     { shortName: 'CN', value: `Pass Type ID: ${PASS_TYPE_ID}` },
     { shortName: 'OU', value: TEAM_ID },
@@ -33,7 +33,7 @@ export function createThrowawayAppleCredentials(
   };
 }
 
-export function createThrowawayGoogleCredentials(): GoogleWalletCredentials {
+export function createEphemeralGoogleCredentials(): GoogleWalletCredentials {
   return {
     issuerId: '3388000000000000000',
     serviceAccountEmail: 'wallet-signer@gatepost-dev.iam.gserviceaccount.com',
@@ -45,16 +45,16 @@ function generatePrivateKey(): KeyObject {
   return generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
 }
 
-function createCertificateParty(
+function createCertificateEntity(
   name: forge.pki.CertificateField[],
-): CertificateParty {
+): CertificateEntity {
   const keyPem = generatePrivateKey().export({ type: 'pkcs1', format: 'pem' });
   return { name, key: forge.pki.privateKeyFromPem(keyPem.toString()) };
 }
 
 function issueCertificate(
-  subject: CertificateParty,
-  issuer: CertificateParty,
+  subject: CertificateEntity,
+  issuer: CertificateEntity,
   expiresAt: Date,
 ): string {
   const isAuthority = subject === issuer;

@@ -27,7 +27,7 @@ test.describe('when the instance that received an open request is killed', () =>
     const instance = await startInstance();
     controller.network.pauseChannel();
     const api = createApi(instance.url, manager.sessionToken);
-const { outcome } = await startPendingOpen(database, api, gate.id);
+    const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await instance.stop('SIGKILL');
     controller.network.resumeChannel();
@@ -49,7 +49,7 @@ const { outcome } = await startPendingOpen(database, api, gate.id);
     const instance = await startInstance();
     controller.setAcknowledging(false);
     const api = createApi(instance.url, manager.sessionToken);
-const { outcome } = await startPendingOpen(database, api, gate.id);
+    const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await instance.stop('SIGKILL');
 
@@ -76,7 +76,7 @@ test.describe("when the instance that holds the controller's socket is killed", 
     const otherInstance = await startInstance();
     controller.setAcknowledging(false);
     const api = createApi(otherInstance.url, manager.sessionToken);
-const { outcome } = await startPendingOpen(database, api, gate.id);
+    const { outcome } = await startPendingOpen(database, api, gate.id);
 
     await server.stop('SIGKILL');
 
@@ -84,7 +84,7 @@ const { outcome } = await startPendingOpen(database, api, gate.id);
     expect(await listCommandStates(database)).toEqual(['timed_out']);
   });
 
-  test('the controller's status is offline until it connects to the other instance', async ({
+  test("the controller's status is offline until it connects to the other instance", async ({
     server,
     startInstance,
     proxy,
@@ -117,7 +117,9 @@ test.describe('when an instance is killed during scans', () => {
     const interruptedLoad = new LoadGenerator(
       createScanSender(instance.url, controller, qrPayload),
     );
-    const load = new LoadGenerator(createScanSender(server.url, controller, qrPayload));
+    const load = new LoadGenerator(
+      createScanSender(server.url, controller, qrPayload),
+    );
     await interruptedLoad.waitForSuccesses(50);
 
     await instance.stop('SIGKILL');
@@ -164,7 +166,7 @@ test('an instance that receives SIGTERM completes its pending open and exits wit
   const instance = await startInstance();
   controller.network.pauseChannel();
   const api = createApi(instance.url, manager.sessionToken);
-const { outcome } = await startPendingOpen(database, api, gate.id);
+  const { outcome } = await startPendingOpen(database, api, gate.id);
 
   const exitCode = instance.stop('SIGTERM');
   controller.network.resumeChannel();

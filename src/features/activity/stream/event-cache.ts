@@ -32,7 +32,7 @@ async function addEventToList(
   }
 }
 
-/** Refetches, discarding any request in flight, whose answer may be out of date. */
+/** Refetches, discarding any request in flight, whose response may be stale. */
 async function restartQueries(
   queryClient: QueryClient,
   queryKey: QueryKey,
@@ -60,11 +60,11 @@ export function applyStreamedEvent(
   }
 }
 
-/** Reloads what events can have changed while no stream was open. */
+/** Reloads the lists and passes that an undelivered event can have changed. */
 export function reloadMissedEvents(
   queryClient: QueryClient,
   communityId: string,
 ): void {
-  void restartQueries(queryClient, eventKeys.all(communityId));
+  void restartQueries(queryClient, eventKeys.lists(communityId));
   void restartQueries(queryClient, [communityId, 'passes']);
 }

@@ -117,7 +117,7 @@ describe('a tap', () => {
     expect(app.api.getRequests('POST /gates/{gateId}/open')).toEqual([]);
   });
 
-  it('stays on the screen for a test notification', async () => {
+  it('does not navigate for a test notification', async () => {
     const app = await renderApp({ url: '/passes' });
 
     await tapNotification(app, { notificationId: createId() });
@@ -140,7 +140,7 @@ describe("a tap on another community's push", () => {
     return { app, data: { communityId: community.id, eventId: event.id } };
   }
 
-  it('loads the event from that community only', async () => {
+  it('requests the event once, from that community', async () => {
     const { app, data } = await renderWithSecondCommunity();
 
     await tapNotification(app, data);
@@ -148,8 +148,8 @@ describe("a tap on another community's push", () => {
     const requests = app.api.getRequests('GET /events/{eventId}');
     expect(screen).toHavePathname(`/events/${data.eventId}`);
     expect(
-      new Set(requests.map(({ headers }) => headers.get('X-Community-Id'))),
-    ).toEqual(new Set([data.communityId]));
+      requests.map(({ headers }) => headers.get('X-Community-Id')),
+    ).toEqual([data.communityId]);
   });
 
   it("closes the previous community's screens", async () => {
@@ -208,7 +208,7 @@ describe("a tap on another community's push", () => {
     expect(request.headers.get('X-Community-Id')).toBe(data.communityId);
   });
 
-  it('explains and stays when the membership is suspended', async () => {
+  it('shows a toast and does not navigate when the membership is suspended', async () => {
     const { app, data } = await renderWithSecondCommunity({
       status: 'suspended',
     });

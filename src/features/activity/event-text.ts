@@ -94,7 +94,7 @@ function describeFailure(event: GateEvent): EventText {
   };
 }
 
-/** Words an event for its viewer. A name is null when it is redacted or its account is deleted. */
+/** Returns the texts of an event's row. A name is null when it is redacted or its account is deleted. */
 export function describeEvent(event: GateEvent): EventText {
   switch (event.type) {
     case 'app_open':

@@ -1,7 +1,6 @@
 import type { EventFilters } from './gate-event';
 
 export const eventKeys = {
-  all: (communityId: string) => [communityId, 'events'] as const,
   lists: (communityId: string) => [communityId, 'events', 'list'] as const,
   list: (communityId: string, filters: EventFilters) =>
     [communityId, 'events', 'list', filters] as const,

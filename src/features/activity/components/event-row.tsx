@@ -1,41 +1,38 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { IconTile, ListRow } from '../../../components';
-import { useMembership, useServerNow } from '../../../session';
+import { useMembership } from '../../../session';
 import { useIsLargeText } from '../../../theme';
-import { formatDate, formatTime, getDayOffset } from '../../../time';
+import { formatDate, formatTime } from '../../../time';
 import { describeEvent } from '../event-text';
 import { eventIcons, type GateEvent } from '../gate-event';
+import { useStartOfToday } from '../hooks/use-start-of-today';
 
-const DAY_CHECK_INTERVAL_MS = 60_000;
 /** Below this window width, a time column leaves too little room for names. */
 const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 interface EventRowProps {
   event: GateEvent;
-  /** Omits the date, which the row otherwise shows unless it is today. */
-  isGroupedByDay?: boolean;
+  /** Shown with the time, in a list that has no day headings. */
+  dateText?: string;
 }
 
-export function EventRow({
+/** Memoized, since a list renders again for each page and each streamed event. */
+export const EventRow = memo(function EventRow({
   event,
-  isGroupedByDay = false,
+  dateText,
 }: EventRowProps): ReactElement {
   const router = useRouter();
   const { timezone } = useMembership().community;
-  const now = useServerNow(DAY_CHECK_INTERVAL_MS);
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const hasTimeColumn = width >= MIN_TIME_COLUMN_WINDOW_WIDTH && !isLargeText;
 
   const { title, summary } = describeEvent(event);
-  const time = formatTime(event.at, timezone);
-  const timeParts =
-    isGroupedByDay || getDayOffset(event.at, timezone, now) === 0
-      ? [time]
-      : [formatDate(event.at, timezone), time];
+  const timeText = formatTime(event.at, timezone);
+  const timeParts = dateText ? [dateText, timeText] : [timeText];
 
   return (
     <ListRow
@@ -45,6 +42,20 @@ export function EventRow({
       value={hasTimeColumn ? timeParts.join('\n') : undefined}
       footnote={hasTimeColumn ? undefined : timeParts.join(', ')}
       onPress={() => router.push(`/events/${event.id}`)}
+    />
+  );
+});
+
+/** An `EventRow` that also shows the date of an event before today. */
+export function DatedEventRow({ event }: { event: GateEvent }): ReactElement {
+  const { timezone } = useMembership().community;
+  const startOfToday = useStartOfToday();
+  const isToday = new Date(event.at) >= startOfToday;
+
+  return (
+    <EventRow
+      event={event}
+      dateText={isToday ? undefined : formatDate(event.at, timezone)}
     />
   );
 }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconTile, Pill, Text } from '../../../components';
-import { useMembership, useServerNow } from '../../../session';
+import { useMembership } from '../../../session';
 import { spacing, type Tone } from '../../../theme';
 import { formatRelativeDateTime } from '../../../time';
 import { describeEvent, describeReason } from '../event-text';
 import { eventIcons, type GateEvent } from '../gate-event';
-
-const DAY_CHECK_INTERVAL_MS = 60_000;
+import { useStartOfToday } from '../hooks/use-start-of-today';
 
 const resultTones: Record<GateEvent['result'], Tone> = {
   opened: 'success',
@@ -21,7 +20,7 @@ const resultTones: Record<GateEvent['result'], Tone> = {
 export function EventSummary({ event }: { event: GateEvent }): ReactElement {
   const { t } = useTranslation('activity');
   const { timezone } = useMembership().community;
-  const now = useServerNow(DAY_CHECK_INTERVAL_MS);
+  const today = useStartOfToday();
   const reason = describeReason(event);
   const tone = resultTones[event.result];
 
@@ -34,7 +33,7 @@ export function EventSummary({ event }: { event: GateEvent }): ReactElement {
             {describeEvent(event).title}
           </Text>
           <Text color="textSecondary" align="center">
-            {formatRelativeDateTime(event.at, timezone, now)}
+            {formatRelativeDateTime(event.at, timezone, today)}
           </Text>
         </View>
         <Pill label={t(`detail.results.${event.result}`)} tone={tone} />

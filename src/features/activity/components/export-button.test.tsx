@@ -51,7 +51,7 @@ it('exports with the filters of the list', async () => {
   );
 });
 
-it('shows a refusal in the sheet', async () => {
+it('shows a 403 error in the sheet', async () => {
   const { api, user } = await renderActivity();
   api.failOperation(EXPORT_OPERATION, { status: 403, errorCode: 'forbidden' });
 

@@ -46,7 +46,7 @@ it('requests the events of the selected gate', async () => {
   expect(getLastQuery(api)).toEqual({ gateId: api.state.gates[0].id });
 });
 
-it('takes a picked date as a day in the community time zone', async () => {
+it('interprets a picked date as a day in the community time zone', async () => {
   const { api, user } = await renderApp({ url });
   await selectOption(user, 'Date', 'Custom range');
   await user.press(screen.getByRole('button', { name: 'From: Jan 6, 2027' }));

@@ -28,7 +28,7 @@ export function FilterBar({
 }: FilterBarProps): ReactElement {
   const { t } = useTranslation('activity');
   const { role } = useMembership();
-  const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
+  const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
   const labels = getFilterLabels(selection);
   const filterNames = FILTER_NAMES.filter(
     (name) => name !== 'member' || role === 'manager',
@@ -41,10 +41,10 @@ export function FilterBar({
     name: Name,
   ): FilterSheetProps<Name> {
     return {
-      isVisible: openFilter === name,
+      isVisible: openFilterName === name,
       value: selection[name],
       onSelect: (value) => onChange({ ...selection, [name]: value }),
-      onClose: () => setOpenFilter(null),
+      onClose: () => setOpenFilterName(null),
     };
   }
 
@@ -70,7 +70,7 @@ export function FilterBar({
             })}
             hasMenu
             isSelected={selection[name] !== undefined}
-            onPress={() => setOpenFilter(name)}
+            onPress={() => setOpenFilterName(name)}
           />
         ))}
       </ChipRow>

@@ -56,13 +56,13 @@ it('drops the member filter when the community changes', async () => {
   ).toBeVisible();
 });
 
-it('omits people who have not joined', async () => {
+it('omits invited members', async () => {
   await openMemberSheet([createInvite({ name: 'Amara Okafor' })]);
 
   expect(screen.queryByText('Amara Okafor')).toBeNull();
 });
 
-it('says so when the search matches nobody', async () => {
+it('shows the no-match state when the search has no result', async () => {
   await openMemberSheet([createResident({ name: 'Sam Patel' })]);
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'Zelda');

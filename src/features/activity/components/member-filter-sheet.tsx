@@ -18,7 +18,7 @@ import { formatUnit } from '../../community-switcher/format-membership';
 import type { FilterSheetProps } from '../filter-selection';
 import { useMemberSearch } from '../hooks/use-member-search';
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 interface MemberOptionsProps extends Pick<
   FilterSheetProps<'member'>,
@@ -95,7 +95,7 @@ export function MemberFilterSheet({
 }: FilterSheetProps<'member'>): ReactElement {
   const { t } = useTranslation('activity');
   const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
 
   function closeSheet(): void {
     setSearchText('');

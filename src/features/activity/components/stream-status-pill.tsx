@@ -12,7 +12,7 @@ const statusTones: Record<StreamStatus, Tone> = {
   reconnecting: 'warning',
 };
 
-/** Empty while offline, when the screen's banner states it. */
+/** Renders nothing while offline, when the screen shows the Offline banner. */
 export function StreamStatusPill(): ReactElement | null {
   const { t } = useTranslation('activity');
   const status = useStreamStatus();

@@ -26,17 +26,17 @@ export function useEventExport(
   const { timezone } = useMembership().community;
   const getServerNow = useGetServerNow();
   const trackUsage = useTrackUsage();
-  const download = useRef<AbortController>(null);
+  const abortController = useRef<AbortController>(null);
 
-  useEffect(() => () => download.current?.abort(), []);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      download.current = new AbortController();
+      abortController.current = new AbortController();
       const content = await api.get('/events/export', {
         params: { query: filters },
         parseAs: 'stream',
-        signal: download.current.signal,
+        signal: abortController.current.signal,
       });
       await sharing.shareFile({
         name: `gate-activity-${toIsoDate(getServerNow(), timezone)}.csv`,

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import {
@@ -8,6 +9,7 @@ import {
   publishEvent,
 } from '../../../../dev/fake-api/activity';
 import { advanceTime, renderApp } from '../../../../test/render-app';
+import { trackRenders } from '../../../../test/render-tracker';
 
 const url = '/activity';
 
@@ -19,6 +21,12 @@ function createApi(events) {
   const api = new FakeApi();
   api.state.events = events;
   return api;
+}
+
+async function loadNextPage() {
+  const [row] = await screen.findAllByText('You opened the gate');
+  fireEvent(row, 'endReached');
+  await advanceTime(10);
 }
 
 beforeEach(() => {
@@ -76,14 +84,53 @@ describe('the list', () => {
   it('requests the next page at the end of the list', async () => {
     const api = createApi(Array.from({ length: 51 }, () => createEvent()));
     await renderApp({ url, api });
-    const [firstRow] = await screen.findAllByText('You opened the gate');
 
-    fireEvent(firstRow, 'endReached');
-    await advanceTime(1);
+    await loadNextPage();
 
     expect(api.getRequests('GET /events').at(-1).query.get('cursor')).toBe(
       '50',
     );
+  });
+
+  it('discards the later pages on pull to refresh, so that it requests one', async () => {
+    const api = createApi(Array.from({ length: 51 }, () => createEvent()));
+    await renderApp({ url, api });
+    await loadNextPage();
+    api.delayOperation('GET /events', 1_000);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime(10);
+
+    expect(screen.getAllByText('You opened the gate')).toHaveLength(50);
+  });
+
+  it('does not render a row again when a page is added', async () => {
+    const api = createApi([
+      createGuestEntry('Maria'),
+      ...Array.from({ length: 49 }, () => createEvent()),
+      createGuestEntry('Luis'),
+    ]);
+    api.delayOperation('GET /events', 1_000);
+    await renderApp({ url, api });
+    await advanceTime(1_100);
+    const rowTitle = screen.getByText('Maria entered');
+    const listRenderedElements = trackRenders();
+
+    await loadNextPage();
+    await advanceTime(1_000);
+
+    expect(screen.getByText('Luis entered')).toBeVisible();
+    expect(listRenderedElements().includes(rowTitle)).toBe(false);
+  });
+
+  it('changes the Today heading to Yesterday at midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-12T23:59:30-08:00'));
+    await renderApp({ url, api: createApi([createGuestEntry('Maria')]) });
+    await screen.findByText('Today');
+
+    await advanceTime(61_000);
+
+    expect(screen.getByText('Yesterday')).toBeVisible();
   });
 
   it('shows cached events with the Offline banner after a launch without a network', async () => {
@@ -112,6 +159,20 @@ describe('the stream', () => {
 
     expect(await screen.findByText('Maria entered')).toBeVisible();
     expect(api.getRequests('GET /events')).toHaveLength(requestCount);
+  });
+
+  it('does not render the listed rows again for a streamed event', async () => {
+    const api = createApi([createGuestEntry('Maria')]);
+    await renderApp({ url, api });
+    await screen.findByText('Live');
+    await advanceTime(10);
+    const rowTitle = screen.getByText('Maria entered');
+    const listRenderedElements = trackRenders();
+
+    publishEvent(api.state, createGuestEntry('Luis'));
+    await screen.findByText('Luis entered');
+
+    expect(listRenderedElements().includes(rowTitle)).toBe(false);
   });
 
   it('shows Reconnecting while the stream is down', async () => {

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, TabScreen } from '../../../components';
-import { useMembership, useServerNow } from '../../../session';
+import { useMembership } from '../../../session';
 import { EventRow } from '../components/event-row';
 import { ExportButton } from '../components/export-button';
 import { FilterBar } from '../components/filter-bar';
@@ -14,18 +14,20 @@ import {
   toEventFilters,
 } from '../filter-selection';
 import { useEventList } from '../hooks/use-event-list';
-
-const DAY_CHECK_INTERVAL_MS = 60_000;
+import { useStartOfToday } from '../hooks/use-start-of-today';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation('activity');
   const { role, community } = useMembership();
-  const now = useServerNow(DAY_CHECK_INTERVAL_MS);
+  const today = useStartOfToday();
   const [selection, setSelection] = useState<FilterSelection>({});
-  const filters = toEventFilters(selection, community.timezone, now);
+  const filters = toEventFilters(selection, community.timezone, today);
   const query = useEventList(filters);
   const events = query.data ?? [];
-  const formatDayTitle = createDayTitleFormatter(community.timezone, now);
+  const formatDayTitle = useMemo(
+    () => createDayTitleFormatter(community.timezone, today),
+    [community.timezone, today],
+  );
 
   const emptyState = hasActiveFilter(selection) ? (
     <EmptyState
@@ -65,8 +67,8 @@ export function ActivityScreen(): ReactElement {
         key={JSON.stringify(filters)}
         query={query}
         items={events}
-        renderItem={(event) => <EventRow event={event} isGroupedByDay />}
-        getSectionTitle={(event) => formatDayTitle(event.at)}
+        renderItem={(event) => <EventRow event={event} />}
+        getSectionTitle={formatDayTitle}
         emptyState={emptyState}
       />
     </TabScreen>

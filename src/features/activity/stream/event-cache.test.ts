@@ -7,7 +7,7 @@ import { applyStreamedEvent, reloadMissedEvents } from './event-cache';
 const communityId = 'community-id';
 const RESPONSE_DELAY_MS = 100;
 
-/** Mounts a list whose requests read `storedEvents` at once and answer later. */
+/** Mounts a list whose requests read `storedEvents` immediately and resolve after a delay. */
 function mountList(storedEvents) {
   const queryClient = new QueryClient();
   const observer = new InfiniteQueryObserver(queryClient, {

@@ -14,47 +14,38 @@ describe('insertEvent', () => {
     { items: [createEventAt(6), createEventAt(4)], nextCursor: 'third' },
   ];
 
-  it.each([
-    [
-      'adds the newest event first',
-      11,
-      [
-        [11, 10, 8],
-        [6, 4],
-      ],
-    ],
-    [
-      'adds a late event to the page of its time',
-      5,
-      [
-        [10, 8],
-        [6, 5, 4],
-      ],
-    ],
-    [
-      'ignores an event that is already listed',
-      8,
-      [
-        [10, 8],
-        [6, 4],
-      ],
-    ],
-    [
-      'ignores an event of a page that is not loaded',
-      2,
-      [
-        [10, 8],
-        [6, 4],
-      ],
-    ],
-  ])('%s', (_title, hour, expectedHours) => {
-    const mergedPages = insertEvent(pages, createEventAt(hour));
+  function listHoursAfterInsert(hour: number) {
+    return insertEvent(pages, createEventAt(hour)).map(({ items }) =>
+      items.map(({ at }) => new Date(at).getUTCHours()),
+    );
+  }
 
-    expect(
-      mergedPages.map(({ items }) =>
-        items.map(({ at }) => new Date(at).getUTCHours()),
-      ),
-    ).toEqual(expectedHours);
+  it('adds the newest event first', () => {
+    expect(listHoursAfterInsert(11)).toEqual([
+      [11, 10, 8],
+      [6, 4],
+    ]);
+  });
+
+  it('adds a late event to the page of its time', () => {
+    expect(listHoursAfterInsert(5)).toEqual([
+      [10, 8],
+      [6, 5, 4],
+    ]);
+  });
+
+  it('ignores an event that is already listed', () => {
+    expect(listHoursAfterInsert(8)).toEqual([
+      [10, 8],
+      [6, 4],
+    ]);
+  });
+
+  it('ignores an event of a page that is not loaded', () => {
+    expect(listHoursAfterInsert(2)).toEqual([
+      [10, 8],
+      [6, 4],
+    ]);
   });
 
   it('adds the oldest event to the end of a complete list', () => {

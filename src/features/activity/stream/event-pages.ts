@@ -1,4 +1,4 @@
-import { toZonedDateTime } from '../../../time';
+import { toIsoDate } from '../date-filter';
 import type { EventFilters, GateEvent } from '../gate-event';
 
 export interface EventPage {
@@ -13,7 +13,7 @@ export function matchesFilters(
   timeZone: string,
 ): boolean {
   // ISO dates sort in calendar order.
-  const day = toZonedDateTime(event.at, timeZone).toISODate() ?? '';
+  const day = toIsoDate(new Date(event.at), timeZone);
   const fieldNames = Object.keys(fieldFilters) as (keyof typeof fieldFilters)[];
   return (
     day >= (fromDate ?? day) &&

@@ -18,12 +18,12 @@ async function connectStream(api = new FakeApi()) {
     apiUrl: 'https://api.gatepost.test',
     fetch: api.fetch,
   });
-  const close = openEventStream(client, listener);
+  const closeStream = openEventStream(client, listener);
   await jest.advanceTimersByTimeAsync(0);
   return {
     api,
     listener,
-    close,
+    closeStream,
     sendBytes: (bytes: Uint8Array) =>
       api.state.eventStreams.forEach((stream) => stream.enqueue(bytes)),
     getRequestCount: () => api.getRequests(STREAM_OPERATION).length,
@@ -82,12 +82,12 @@ it.each([
   [61_000, 7],
 ])(
   'doubles the delay up to 30 s: after %d ms it has made %d requests',
-  async (elapsedMs, expected) => {
+  async (elapsedMs, expectedCount) => {
     const { getRequestCount } = await connectStream(createUnavailableApi());
 
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    expect(getRequestCount()).toBe(expected);
+    expect(getRequestCount()).toBe(expectedCount);
   },
 );
 
@@ -117,7 +117,7 @@ it('waits for Retry-After', async () => {
   expect(getRequestCount()).toBe(1);
 });
 
-it('drops a link that is silent for 35 s', async () => {
+it('disconnects after 35 s without data', async () => {
   const { listener } = await connectStream();
 
   await jest.advanceTimersByTimeAsync(35_000);
@@ -125,7 +125,7 @@ it('drops a link that is silent for 35 s', async () => {
   expect(listener.onDisconnect).toHaveBeenCalledTimes(1);
 });
 
-it('keeps a link that carries only comments', async () => {
+it('stays connected while only comments arrive', async () => {
   const { listener, sendBytes } = await connectStream();
   await jest.advanceTimersByTimeAsync(30_000);
 
@@ -141,9 +141,9 @@ it.each([
 ])(
   'makes no further request after it is closed while %s',
   async (_state, createApi) => {
-    const { close, getRequestCount } = await connectStream(createApi());
+    const { closeStream, getRequestCount } = await connectStream(createApi());
 
-    close();
+    closeStream();
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(getRequestCount()).toBe(1);

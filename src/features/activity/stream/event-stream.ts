@@ -3,8 +3,8 @@ import { createParser } from 'eventsource-parser';
 import { type ApiClient, ApiError } from '../../../api';
 import type { GateEvent } from '../gate-event';
 
-/** The server sends a comment every 15 s; two missed ones mean a dead link. */
-const SILENCE_TIMEOUT_MS = 35_000;
+/** The server sends a comment every 15 s; two missed comments indicate a lost abortController. */
+const READ_TIMEOUT_MS = 35_000;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -15,7 +15,7 @@ interface EventStreamListener {
   onDisconnect: () => void;
 }
 
-/** Exponential backoff with jitter, so that phones do not all return at once. */
+/** Exponential backoff with jitter, so that clients do not all reconnect at once. */
 function getRetryDelayMs(failureCount: number, error: unknown): number {
   const backoffMs = Math.min(
     INITIAL_RETRY_DELAY_MS * 2 ** failureCount,
@@ -29,7 +29,7 @@ function getRetryDelayMs(failureCount: number, error: unknown): number {
   );
 }
 
-/** Resolves when the server ends the response, the link is silent, or `signal` aborts. */
+/** Resolves when the server ends the response, a read times out, or `signal` aborts. */
 async function readStream(
   api: ApiClient,
   signal: AbortSignal,
@@ -50,13 +50,10 @@ async function readStream(
 
   while (!signal.aborted) {
     // Cancelling the reader resolves the pending read with `done`.
-    const silenceTimer = setTimeout(
-      () => void reader.cancel(),
-      SILENCE_TIMEOUT_MS,
-    );
+    const readTimer = setTimeout(() => void reader.cancel(), READ_TIMEOUT_MS);
     const { done, value } = await reader
       .read()
-      .finally(() => clearTimeout(silenceTimer));
+      .finally(() => clearTimeout(readTimer));
     if (done) {
       return;
     }
@@ -69,15 +66,15 @@ export function openEventStream(
   api: ApiClient,
   listener: EventStreamListener,
 ): () => void {
-  let connection: AbortController;
+  let abortController: AbortController;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function scheduleReconnect(error?: unknown): void {
-    if (connection.signal.aborted) {
+    if (abortController.signal.aborted) {
       return;
     }
-    connection.abort();
+    abortController.abort();
     listener.onDisconnect();
     retryTimer = setTimeout(
       openConnection,
@@ -87,8 +84,8 @@ export function openEventStream(
   }
 
   function openConnection(): void {
-    connection = new AbortController();
-    readStream(api, connection.signal, {
+    abortController = new AbortController();
+    readStream(api, abortController.signal, {
       onReady() {
         failureCount = 0;
         listener.onReady();
@@ -100,6 +97,6 @@ export function openEventStream(
   openConnection();
   return () => {
     clearTimeout(retryTimer);
-    connection.abort();
+    abortController.abort();
   };
 }

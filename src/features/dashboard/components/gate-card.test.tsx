@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
+import { createEvent } from '../../../../dev/fake-api/activity';
 import { createGate } from '../../../../dev/fake-api/records';
 import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
@@ -33,23 +34,58 @@ describe('Open gate', () => {
     expect(getButton('Opening…, Main gate')).toBeDisabled();
   });
 
-  it('shows "Gate opened" on the button and in a toast, with haptics', async () => {
-    const { services } = await renderApp();
+  it('shows "Gate opened" on the button and in a toast', async () => {
+    await renderApp();
 
     await pressButton('Open gate, Main gate');
 
     expect(screen.getAllByText('Gate opened')).toHaveLength(2);
+  });
+
+  it('plays a haptic for the tap and one for the success', async () => {
+    const { services } = await renderApp();
+
+    await pressButton('Open gate, Main gate');
+
     expect(services.haptics.play.mock.calls).toEqual([['impact'], ['success']]);
   });
 
-  it('stays disabled for 5 s after the result', async () => {
+  it('does not reload the events while the event stream is live', async () => {
+    const { api } = await renderApp();
+    await advanceTime(100);
+    const requestCount = api.getRequests('GET /events').length;
+
+    await pressButton('Open gate, Main gate');
+
+    expect(api.getRequests('GET /events')).toHaveLength(requestCount);
+  });
+
+  it('loads the new event while the event stream is down', async () => {
+    const api = new FakeApi();
+    api.delayOperation('GET /events/stream', 10_000);
+    await renderApp({ api });
+    api.state.events.push(createEvent());
+
+    await pressButton('Open gate, Main gate');
+
+    expect(await screen.findByText('You opened the gate')).toBeOnTheScreen();
+  });
+
+  it('is still disabled 4.9 s after the result', async () => {
     await renderApp();
     await pressButton('Open gate, Main gate');
 
     await advanceTime(4_900);
-    expect(getButton('Gate opened, Main gate')).toBeDisabled();
 
-    await advanceTime(100);
+    expect(getButton('Gate opened, Main gate')).toBeDisabled();
+  });
+
+  it('is enabled again 5 s after the result', async () => {
+    await renderApp();
+    await pressButton('Open gate, Main gate');
+
+    await advanceTime(5_000);
+
     expect(getButton('Open gate, Main gate')).toBeEnabled();
   });
 
@@ -171,7 +207,7 @@ describe('controller status', () => {
     expect(getButton('Open gate, Main gate')).toBeEnabled();
   });
 
-  it('leads a manager from an unpaired gate to its pairing screen', async () => {
+  it('opens the pairing screen of an unpaired gate for a manager', async () => {
     const api = new FakeApi({ role: 'manager' });
     api.state.gates[0].controller = null;
     const { router } = await renderApp({ api });

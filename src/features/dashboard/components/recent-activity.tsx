@@ -11,10 +11,10 @@ import {
   Section,
   TextButton,
 } from '../../../components';
-import { EventRow } from '../../activity/components/event-row';
+import { DatedEventRow } from '../../activity/components/event-row';
 import { useEventList } from '../../activity/hooks/use-event-list';
 
-const EVENT_COUNT = 5;
+const RECENT_EVENT_COUNT = 5;
 
 export function RecentActivity(): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -43,8 +43,8 @@ function RecentEvents(): ReactElement {
 
   return (
     <ListGroup>
-      {events?.slice(0, EVENT_COUNT).map((event) => (
-        <EventRow key={event.id} event={event} />
+      {events?.slice(0, RECENT_EVENT_COUNT).map((event) => (
+        <DatedEventRow key={event.id} event={event} />
       ))}
       {events?.length === 0 && (
         <ListRow

@@ -11,6 +11,8 @@ import {
 import { showToast } from '../../../components';
 import { useServices } from '../../../services';
 import { useGetServerNow, useMembership } from '../../../session';
+import { eventKeys } from '../../activity/query-keys';
+import { useStreamStatus } from '../../activity/stream/stream-status';
 import { useTrackUsage } from '../../usage/use-track-usage';
 
 const COOLDOWN_SECONDS = 5;
@@ -28,7 +30,7 @@ interface OpenAttempt {
   result?: { error: Error | null; settledAtMs: number };
 }
 
-interface OpenGate {
+interface OpenGateState {
   openGate: (gate: Gate) => void;
   /** Returns to `idle` when the cooldown ends. */
   phase: OpenPhase;
@@ -65,7 +67,7 @@ function getAgeSeconds(settledAtMs: number, nowMs: number): number {
 }
 
 /** Sends one request per tap. A request is never queued or retried. */
-export function useOpenGate(): OpenGate {
+export function useOpenGate(): OpenGateState {
   const { t } = useTranslation('dashboard');
   const api = useApi();
   const queryClient = useQueryClient();
@@ -94,11 +96,18 @@ export function useOpenGate(): OpenGate {
         title: error ? getErrorMessage(error) : t('open.opened'),
         message: gate.name,
       });
-      // A failure can mean a new controller status. A success adds an event,
-      // which a disconnected event stream does not deliver.
-      void queryClient.invalidateQueries({
-        queryKey: [communityId, error ? 'gates' : 'events'],
-      });
+      // A failure can mean that the controller's status has changed.
+      if (error) {
+        void queryClient.invalidateQueries({
+          queryKey: [communityId, 'gates'],
+        });
+      }
+      // A live stream delivers the request's event.
+      if (useStreamStatus.getState() !== 'live') {
+        void queryClient.invalidateQueries({
+          queryKey: eventKeys.lists(communityId),
+        });
+      }
     },
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api';
 import { EmptyState, PagedList } from '../../../components';
-import { EventRow } from '../../activity/components/event-row';
+import { DatedEventRow } from '../../activity/components/event-row';
 import { useEventList } from '../../activity/hooks/use-event-list';
 import { PassRow } from '../../passes/components/pass-row';
 import { usePassList } from '../../passes/hooks/use-pass-list';
@@ -51,7 +51,7 @@ export function MemberActivity({
     <PagedList
       query={query}
       items={query.data ?? []}
-      renderItem={(event) => <EventRow event={event} />}
+      renderItem={(event) => <DatedEventRow event={event} />}
       header={header}
       emptyState={
         <EmptyState

@@ -18,7 +18,7 @@ function CardFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-/** Confines a render error to one card, so that the others still open the gate. */
+/** Confines a render error to one card, so that the other cards stay usable. */
 export function CardBoundary({ children }: PropsWithChildren): ReactElement {
   const { reportError } = useServices();
 

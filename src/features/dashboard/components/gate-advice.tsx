@@ -24,7 +24,7 @@ function getFailureKind(error: Error): 'unanswered' | 'rateLimited' | 'failed' {
   return hasErrorCode(error, 'rate_limited') ? 'rateLimited' : 'failed';
 }
 
-/** Says what to do when the button cannot open the gate. Empty otherwise. */
+/** A banner with the next step when the button cannot open the gate, otherwise null. */
 export function GateAdvice({
   gate,
   error,

@@ -50,7 +50,7 @@ export function GateCard({
 
   // A result keeps its own gate's name when the user selects another gate.
   const buttonGate = phase === 'idle' ? gate : (requestedGate ?? gate);
-  // The server's limit can outlast the cooldown.
+  // The server's rate limit can be longer than the cooldown.
   const isCountdownShown =
     cooldownSeconds > 0 && !hasErrorCode(error, 'rate_limited');
 

@@ -12,7 +12,8 @@ import {
   useTheme,
 } from '../../../theme';
 import type { OpenPhase } from '../hooks/use-open-gate';
-import { ButtonHalo, HALO_WIDTH, ProgressArc } from './button-halo';
+import { ButtonHalo, HALO_WIDTH, RING_WIDTH } from './button-halo';
+import { ProgressArc } from './progress-arc';
 
 export const OPEN_BUTTON_SIZE = 148;
 /** The button and its labels scale together, up to the width of a small phone. */
@@ -56,7 +57,7 @@ const offlineAppearance: Appearance = {
   label: 'textSecondary',
 };
 
-/** Subdued but enabled: the cached status can be out of date, so the server decides. */
+/** The button stays enabled, since the cached controller status can be stale. */
 const controllerUnavailableAppearance: Appearance = {
   icon: 'lock-open',
   fill: ['accentTint', 'accentTint'],
@@ -108,13 +109,13 @@ export function OpenGateButton(props: OpenGateButtonProps): ReactElement {
     <View style={[styles.container, { height: size + 2 * HALO_WIDTH }]}>
       <ButtonHalo buttonSize={size} color={colors[topColor]} />
       {phase === 'opening' && (
-        <ProgressArc buttonSize={size} color={colors.brand} />
+        <ProgressArc radius={size / 2 + RING_WIDTH} color={colors.brand} />
       )}
       <PressableScale
         aria-label={t('open.buttonLabel', { state: stateLabel, gateName })}
         aria-busy={phase === 'opening'}
         disabled={phase !== 'idle' || isOffline}
-        hitSlop={HALO_WIDTH / 2}
+        hitSlop={RING_WIDTH}
         onPress={() => onPress()}
         style={[styles.button, { width: size, height: size }]}
       >

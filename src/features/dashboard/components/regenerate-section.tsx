@@ -9,7 +9,7 @@ import {
   showToast,
   useConfirmation,
 } from '../../../components';
-import { useRegenerateResidentPass } from '../hooks/use-resident-secret';
+import { useRegenerateResidentPass } from '../hooks/use-regenerate-resident-pass';
 
 export function RegenerateSection(): ReactElement {
   const { t } = useTranslation('dashboard');

@@ -1,15 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { createFakeServices } from '../../../../test/fake-services';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
+import { trackRenders } from '../../../../test/render-tracker';
 import {
   getCurrentPayload,
   getShownPayload,
 } from '../../../../test/resident-code';
+import { readAsyncStorage } from '../../../../test/storage';
 import { getResidentPassStorageKey } from '../../../session';
 import { TOTP_STEP_MS } from '../totp';
+import { CodeCountdown } from './code-countdown';
 
 /** Advances past the start of the next TOTP step by more than one poll interval. */
 async function advanceToNextStep(): Promise<void> {
@@ -45,6 +48,25 @@ describe('personal code', () => {
     expect(screen.getByText('New code in 18 s')).toBeOnTheScreen();
   });
 
+  it('renders nothing but the countdown between two codes', async () => {
+    await renderApp();
+    await advanceToNextStep();
+    const listRenderedElements = trackRenders();
+
+    await advanceTime(12_000);
+
+    const countdownElements = screen
+      .UNSAFE_getByType(CodeCountdown)
+      .findAll(() => true);
+    const renderedElements = listRenderedElements();
+    expect(renderedElements).toContain(screen.getByText('New code in 18 s'));
+    expect(
+      renderedElements
+        .filter((element) => !countdownElements.includes(element))
+        .map((element) => element.type),
+    ).toEqual([]);
+  });
+
   it('keeps rotating after an offline cold start', async () => {
     const api = new FakeApi();
     await relaunchOffline(api);
@@ -70,10 +92,7 @@ describe('personal code', () => {
 
     await advanceTime(2_000);
 
-    const entries = await AsyncStorage.multiGet(
-      await AsyncStorage.getAllKeys(),
-    );
-    expect(JSON.stringify(entries)).not.toContain(residentSecret);
+    expect(await readAsyncStorage()).not.toContain(residentSecret);
     expect(
       services.secureStorage.items.get(
         getResidentPassStorageKey(membership.id),
@@ -114,13 +133,12 @@ describe('personal code', () => {
     await renderApp({ api });
     api.restoreOperation('GET /me/resident-pass');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(1);
+    await pressButton('Retry');
 
     expect(screen.getByText(/^New code in/)).toBeOnTheScreen();
   });
 
-  it('asks for one connection when no secret is stored offline', async () => {
+  it('asks the user to go online when no secret is stored', async () => {
     const api = new FakeApi();
     api.delayOperation('GET /me/resident-pass', 10_000);
 
@@ -129,13 +147,29 @@ describe('personal code', () => {
     expect(screen.getByText(/^Go online once/)).toBeOnTheScreen();
   });
 
-  it('maximizes the brightness until the full-screen code is closed', async () => {
+  it('does not say that the pass works offline when no secret is stored', async () => {
+    const api = new FakeApi();
+    api.delayOperation('GET /me/resident-pass', 10_000);
+
+    await relaunchOffline(api);
+
+    expect(screen.getByText(/^Offline/)).not.toHaveTextContent(/still works/);
+  });
+
+  it('maximizes the brightness while the code is full screen', async () => {
     const { services } = await renderApp();
 
-    fireEvent.press(screen.getByRole('button', { name: /full screen/ }));
-    expect(services.display.isBrightnessMaximized).toBe(true);
+    await pressButton(/full screen/);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    expect(services.display.isBrightnessMaximized).toBe(true);
+  });
+
+  it('restores the brightness when the full-screen code is closed', async () => {
+    const { services } = await renderApp();
+    await pressButton(/full screen/);
+
+    await pressButton('Done');
+
     expect(services.display.isBrightnessMaximized).toBe(false);
   });
 

@@ -1,19 +1,9 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { type Schemas, useApi } from '../../../api';
-import { type Services, useServices } from '../../../services';
-import {
-  getResidentPassStorageKey,
-  useAccount,
-  useMembership,
-} from '../../../session';
-
-type ResidentPass = Schemas['ResidentPass'];
+import { useApi } from '../../../api';
+import { useServices } from '../../../services';
+import { getResidentPassStorageKey, useMembership } from '../../../session';
+import { secretKeys, storeSecret } from '../resident-secret';
 
 const SERVER_SECRET_STALE_TIME_MS = 60_000;
 
@@ -25,37 +15,20 @@ interface ResidentSecret {
   refetch: () => Promise<unknown>;
 }
 
-function getQueryKey(
-  communityId: string,
-  source?: 'server' | 'storage',
-): string[] {
-  return [communityId, 'residentSecret', ...(source ? [source] : [])];
-}
-
-/** A keychain failure is reported and not thrown: the code works until the app exits. */
-async function storeSecret(
-  { secureStorage, reportError }: Services,
-  { membershipId, secret }: ResidentPass,
-): Promise<void> {
-  await secureStorage
-    .setItem(getResidentPassStorageKey(membershipId), secret)
-    .catch(reportError);
-}
-
 export function useResidentSecret(): ResidentSecret {
   const api = useApi();
   const services = useServices();
   const { id: membershipId, communityId } = useMembership();
 
   const storageQuery = useQuery({
-    queryKey: getQueryKey(communityId, 'storage'),
+    queryKey: secretKeys.storage(communityId),
     queryFn: () =>
       services.secureStorage.getItem(getResidentPassStorageKey(membershipId)),
     networkMode: 'always',
     meta: { isPersisted: false },
   });
   const serverQuery = useQuery({
-    queryKey: getQueryKey(communityId, 'server'),
+    queryKey: secretKeys.server(communityId),
     queryFn: async ({ signal }) => {
       const pass = await api.get('/me/resident-pass', { signal });
       await storeSecret(services, pass);
@@ -71,48 +44,4 @@ export function useResidentSecret(): ResidentSecret {
     error: serverQuery.error,
     refetch: () => Promise.all([storageQuery.refetch(), serverQuery.refetch()]),
   };
-}
-
-export function useRegenerateResidentPass(): UseMutationResult<
-  ResidentPass,
-  Error,
-  void
-> {
-  const api = useApi();
-  const services = useServices();
-  const queryClient = useQueryClient();
-  const { memberships } = useAccount();
-  const { communityId } = useMembership();
-
-  async function discardSecret(
-    membership: Schemas['OwnMembership'],
-  ): Promise<void> {
-    await services.secureStorage
-      .removeItem(getResidentPassStorageKey(membership.id))
-      .catch(services.reportError);
-    queryClient.removeQueries({
-      queryKey: getQueryKey(membership.communityId),
-    });
-  }
-
-  return useMutation({
-    mutationFn: () => api.post('/me/resident-pass/regenerate'),
-    onSuccess: async (pass) => {
-      // A read that is in flight would bring the old secret back.
-      await queryClient.cancelQueries({ queryKey: getQueryKey(communityId) });
-      queryClient.setQueryData(getQueryKey(communityId, 'server'), pass.secret);
-      await storeSecret(services, pass);
-      // The server has invalidated the secrets of the other communities too.
-      await Promise.all(
-        memberships
-          .filter((membership) => membership.communityId !== communityId)
-          .map(discardSecret),
-      );
-    },
-    // Without a response, the server may still have replaced the secret.
-    onError: () =>
-      void queryClient.invalidateQueries({
-        queryKey: getQueryKey(communityId, 'server'),
-      }),
-  });
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { createEvent, publishEvent } from '../../../../dev/fake-api/activity';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
 describe('greeting', () => {
@@ -23,8 +24,8 @@ describe('greeting', () => {
 describe('Recent activity', () => {
   it('shows the newest 5 events', async () => {
     const api = new FakeApi();
-    api.state.events = [7, 6, 5, 4, 3, 2, 1].map((number) =>
-      createEvent({ gateName: `Gate ${number}` }),
+    api.state.events = [7, 6, 5, 4, 3, 2, 1].map((gateNumber) =>
+      createEvent({ gateName: `Gate ${gateNumber}` }),
     );
 
     await renderApp({ api });
@@ -54,8 +55,7 @@ describe('Recent activity', () => {
     await advanceTime(100);
     api.restoreOperation('GET /events');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(1);
+    await pressButton('Retry');
 
     expect(screen.getByText('No activity yet')).toBeOnTheScreen();
   });
@@ -63,8 +63,7 @@ describe('Recent activity', () => {
   it('opens the Activity tab on See all', async () => {
     const { router } = await renderApp();
 
-    fireEvent.press(screen.getByRole('button', { name: 'See all' }));
-    await advanceTime(1);
+    await pressButton('See all');
 
     expect(router.getPathname()).toBe('/activity');
   });

@@ -12,14 +12,16 @@ import { GateCard } from '../components/gate-card';
 import { Greeting } from '../components/greeting';
 import { RecentActivity } from '../components/recent-activity';
 import { ResidentPassCard } from '../components/resident-pass-card';
+import { useResidentSecret } from '../hooks/use-resident-secret';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   const queryClient = useQueryClient();
+  const { secret } = useResidentSecret();
   const [isCodeFullScreen, setIsCodeFullScreen] = useState(false);
 
   return (
-    <TabScreen offlineDetail={t('offlineDetail')}>
+    <TabScreen offlineDetail={secret ? t('offlineDetail') : undefined}>
       <ScreenScrollView onRefresh={() => queryClient.invalidateQueries()}>
         <View style={styles.header}>
           <CardBoundary>

@@ -42,7 +42,7 @@ describe('Add to Wallet', () => {
     expect(screen.getByText("Couldn't add your pass")).toBeOnTheScreen();
   });
 
-  it('says so when the server has no keys for the platform', async () => {
+  it('replaces the button with a notice when the server has no keys for the platform', async () => {
     const api = new FakeApi();
     api.state.walletPlatforms = [];
 
@@ -74,6 +74,13 @@ describe('Regenerate', () => {
     expect(services.secureStorage.items.get(storageKey)).toBe(
       api.state.residentSecret,
     );
+  });
+
+  it('confirms the regeneration with a toast', async () => {
+    await renderApp({ url: WALLET_URL });
+
+    await regeneratePass();
+
     expect(screen.getByText('Your pass is regenerated')).toBeOnTheScreen();
   });
 

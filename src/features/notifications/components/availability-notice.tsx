@@ -14,7 +14,7 @@ interface AvailabilityNoticeProps {
   availability: Exclude<PushAvailability, 'granted'>;
 }
 
-/** Says why this phone gets no notifications, and what to do about it. */
+/** The reason that this phone receives no notifications, with the action that resolves it. */
 export function AvailabilityNotice({
   availability,
 }: AvailabilityNoticeProps): ReactElement {

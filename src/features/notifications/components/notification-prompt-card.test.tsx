@@ -2,21 +2,32 @@ import { screen } from 'expo-router/testing-library';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { addGuestPass } from '../../../../dev/fake-api/passes';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime } from '../../../../test/render-app';
 import { renderWithPermission } from '../../../../test/render-with-permission';
 
 const TITLE = 'Know when your guests arrive';
 
-it('asks for the permission and registers the phone on Turn on', async () => {
-  const { api, user } = await renderWithPermission('undetermined');
+async function grantPermission(): Promise<void> {
+  await pressButton('Turn on notifications');
+  // One round settles the permission, and one the device token.
+  await advanceTime(10);
+  await advanceTime(10);
+}
 
-  await user.press(
-    screen.getByRole('button', { name: 'Turn on notifications' }),
-  );
-  await advanceTime(10);
-  await advanceTime(10);
+it('registers the phone once the permission is granted', async () => {
+  const { api } = await renderWithPermission('undetermined');
+
+  await grantPermission();
 
   expect(api.getRequests('PUT /me/push-device')).toHaveLength(1);
+});
+
+it('is removed once the permission is granted', async () => {
+  await renderWithPermission('undetermined');
+
+  await grantPermission();
+
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import { useDeviceRegistration } from '../hooks/use-device-registration';
 import { useTapNavigation } from '../hooks/use-tap-navigation';
 
-/** Registers this phone and handles taps. It must stay mounted when the community changes. */
+/** Registers this phone's device token and handles notification taps. */
 export function PushConnection(): null {
   useDeviceRegistration();
   useTapNavigation();

@@ -7,7 +7,7 @@ import { Banner, Button, useAnnouncement } from '../../../components';
 import { useDeviceRegistration } from '../hooks/use-device-registration';
 
 export function TestNotificationButton(): ReactElement {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const api = useApi();
   const isOffline = useIsOffline();
   const registration = useDeviceRegistration();
@@ -23,7 +23,7 @@ export function TestNotificationButton(): ReactElement {
         icon="alert-circle"
         message={t('registration.failed')}
         action={{
-          label: t('registration.retry'),
+          label: t('common:retry'),
           onPress: registration.retryRegistration,
         }}
       />

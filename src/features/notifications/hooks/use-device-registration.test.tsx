@@ -58,7 +58,7 @@ it('registers on return from the system settings with the permission granted', a
   expect(listRegistrations(api)).toHaveLength(1);
 });
 
-it('repeats a registration that failed', async () => {
+it('retries a failed registration', async () => {
   const api = new FakeApi();
   api.failOperation('PUT /me/push-device', {
     status: 500,

@@ -34,7 +34,7 @@ export function usePreferenceEditor(
 ): PreferenceEditor {
   const api = useApi();
   const queryClient = useQueryClient();
-  // React state, since a native switch snaps back unless its value changes in the same render.
+  // React state, since a native switch reverts unless its value changes in the same render.
   const [pendingChanges, setPendingChanges] = useState<Partial<Preferences>[]>(
     [],
   );
@@ -42,11 +42,11 @@ export function usePreferenceEditor(
   const { mutate } = useMutation({
     scope: { id: 'notification-preferences' },
     mutationFn: (change: Partial<Preferences>) => {
-      const current =
+      const currentPreferences =
         queryClient.getQueryData<Preferences>(PREFERENCES_QUERY_KEY) ??
         savedPreferences;
       return api.put('/me/notification-preferences', {
-        body: { ...current, ...change },
+        body: { ...currentPreferences, ...change },
       });
     },
     onSuccess: async (preferences) => {

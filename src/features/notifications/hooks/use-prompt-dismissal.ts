@@ -9,7 +9,7 @@ interface PromptDismissal {
   dismissPrompt: () => void;
 }
 
-/** Like the permission itself, a dismissal belongs to the phone and outlasts a sign-out. */
+/** Like the permission itself, a dismissal is stored per phone and persists after a sign-out. */
 export function usePromptDismissal(
   placement: 'dashboard' | 'pass',
 ): PromptDismissal {

@@ -51,7 +51,7 @@ describe('preferences', () => {
     });
   });
 
-  it('reverts a change that fails, and says so', async () => {
+  it('reverts a failed change and shows a toast', async () => {
     const { api } = await renderWithPermission('granted', { url });
     api.failOperation(SAVE_OPERATION, serverError);
 
@@ -141,7 +141,7 @@ describe('test notification', () => {
     expect(api.getRequests('POST /me/push-device/test')).toHaveLength(1);
   });
 
-  it("shows the server's refusal", async () => {
+  it("shows the server's error", async () => {
     const { api, user } = await renderWithPermission('granted', { url });
     api.failOperation('POST /me/push-device/test', {
       status: 502,

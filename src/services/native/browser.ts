@@ -1,14 +1,29 @@
 import { openURL } from 'expo-linking';
-import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
+import {
+  getCustomTabsSupportingBrowsersAsync,
+  openAuthSessionAsync,
+  openBrowserAsync,
+} from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import type { BrowserService } from '../services';
+
+/** Without a browser's package, Android resolves a verified app link to this app again. */
+async function getBrowserPackage(): Promise<string | undefined> {
+  if (Platform.OS !== 'android') {
+    return undefined;
+  }
+  const { preferredBrowserPackage, browserPackages } =
+    await getCustomTabsSupportingBrowsersAsync();
+  return preferredBrowserPackage ?? browserPackages[0];
+}
 
 export const browser: BrowserService = {
   async openUrl(url) {
     await openURL(url);
   },
   async openPage(url) {
-    await openBrowserAsync(url);
+    await openBrowserAsync(url, { browserPackage: await getBrowserPackage() });
   },
   async openAuthSession(url, redirectUri) {
     const result = await openAuthSessionAsync(url, redirectUri, {

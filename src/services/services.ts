@@ -60,7 +60,7 @@ export interface SharingService {
   shareImage: (imageUri: string) => Promise<void>;
   /** Rejects without sharing when `file.content` fails before its end. */
   shareFile: (file: StreamedFile) => Promise<void>;
-  /** A shared file outlives its sheet, since the receiving app reads it later. */
+  /** Deletes the cache copies of shared and picked files, which outlive their sheets. */
   deleteSharedFiles: () => void;
 }
 

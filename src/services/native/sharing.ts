@@ -1,9 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Share from 'react-native-share';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import type { SharingService } from '../services';
+import { createShareDirectory } from './share-directory';
 
 const IMAGE_FILE_NAME = 'guest-pass.png';
 const IMAGE_MIME_TYPE = 'image/png';
@@ -11,12 +12,6 @@ const IMAGE_MIME_TYPE = 'image/png';
 /** captureRef returns a bare path on iOS and a file URI on Android. */
 function toFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('file://') ? pathOrUri : `file://${pathOrUri}`;
-}
-
-function createShareDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'shared');
-  directory.create({ idempotent: true });
-  return directory;
 }
 
 export const sharing: SharingService = {

@@ -6,7 +6,9 @@ import { createNotifications } from './notifications';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -69,6 +71,28 @@ it.each([
     expect(calls).toEqual(['gate_activity', nativeName]);
   },
 );
+
+it('returns the native device token', async () => {
+  nativeModule.getDevicePushTokenAsync.mockResolvedValue({ data: 'token' });
+
+  expect(await createNotifications().getDeviceToken()).toBe('token');
+});
+
+it('reports a changed device token', () => {
+  const listener = jest.fn();
+  createNotifications().addDeviceTokenListener(listener);
+  const [emitToken] = nativeModule.addPushTokenListener.mock.lastCall;
+
+  emitToken({ data: 'next-token' });
+
+  expect(listener).toHaveBeenCalledWith('next-token');
+});
+
+it('removes the delivered notifications from the system tray', async () => {
+  await createNotifications().dismissAll();
+
+  expect(nativeModule.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
 
 it('shows a banner for a push in the foreground', async () => {
   createNotifications();

@@ -50,6 +50,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: appLinksHost ? [`applinks:${appLinksHost}`] : undefined,
@@ -134,6 +135,10 @@ const config: ExpoConfig = {
         backgroundColor: '#f6f7f9',
         dark: { backgroundColor: '#0c0d10' },
       },
+    ],
+    [
+      './plugins/with-android-accent-color',
+      { light: '#d43e00', dark: '#ff8a50' },
     ],
   ],
 };

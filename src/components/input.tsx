@@ -1,5 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 
 import { useServices } from '../services';
 import { typography, useTheme } from '../theme';
@@ -17,7 +22,8 @@ export function Input({ style, ...inputProps }: InputProps): ReactElement {
     <textScaling.TextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.accent}
+      // Android takes its cursor and selection colors from the native theme.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
     />

@@ -102,8 +102,6 @@ export function CodeInput({
           onBlur={() => setIsFocused(false)}
           autoFocus={autoFocus}
           autoCorrect={false}
-          caretHidden
-          selectionColor="transparent"
           {...keyboardProps[kind]}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
@@ -129,6 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focusedCell: { borderWidth: 2, borderColor: colors.accent },
   character: { fontSize: 24, lineHeight: 30 },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The opacity
+  // also hides the caret: with caretHidden, Android shows no Paste menu.
   input: { color: 'transparent', opacity: 0.02 },
 }));

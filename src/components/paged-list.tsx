@@ -30,12 +30,14 @@ interface PagedListProps<Item> {
   items: readonly Item[];
   /** Returns a `ListRow`; the list draws the card around it. */
   renderItem: (item: Item) => ReactElement;
-  /** Consecutive items with the same title form one labelled card. */
+  /** Consecutive items with the same title form one labelled card. Memoize it for a long list. */
   getSectionTitle?: (item: Item) => string;
   /** Scrolls with the rows. */
   header?: ReactNode;
   emptyState: ReactElement;
   hasFab?: boolean;
+  /** Replaces `query.refetch` for pull to refresh and its Retry. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 interface Row<Item> {
@@ -70,12 +72,13 @@ export function PagedList<Item extends { id: string }>({
   header,
   emptyState,
   hasFab = false,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const rows = useMemo(
     () => createRows(items, getSectionTitle),
     [items, getSectionTitle],
@@ -84,7 +87,7 @@ export function PagedList<Item extends { id: string }>({
   if (items.length === 0) {
     const hasData = !query.isPending && !query.isLoadingError;
     return (
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={onRefresh}>
         {header}
         {hasData ? emptyState : <QueryFallback query={query} />}
       </ScreenScrollView>
@@ -126,7 +129,7 @@ export function PagedList<Item extends { id: string }>({
               message={t('refreshFailed')}
               action={{
                 label: t('retry'),
-                onPress: () => void query.refetch(),
+                onPress: () => void onRefresh(),
               }}
               style={styles.sectionEnd}
             />

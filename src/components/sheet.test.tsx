@@ -26,6 +26,7 @@ function pressAndroidBack() {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   jest.clearAllMocks();
 });
 

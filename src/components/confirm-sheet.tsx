@@ -17,7 +17,6 @@ interface ConfirmSheetProps {
   variant?: 'danger' | 'primary';
   /** The sheet cannot be closed while the action runs. */
   isBusy?: boolean;
-  isConfirmDisabled?: boolean;
   /** Why the action failed. */
   error?: string;
   onConfirm: () => void;
@@ -34,7 +33,6 @@ export function ConfirmSheet({
   cancelLabel,
   variant = 'danger',
   isBusy = false,
-  isConfirmDisabled,
   error,
   onConfirm,
   onClose,
@@ -59,7 +57,6 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={variant}
         isBusy={isBusy}
-        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
         style={styles.confirmButton}
       />

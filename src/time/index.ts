@@ -6,6 +6,7 @@ import { i18n } from '../i18n';
 type Instant = Date | string;
 
 const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 86_400_000;
 
 const formatOptions = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -43,15 +44,19 @@ export function toZonedDateTime(instant: Instant, timeZone: string): DateTime {
   return DateTime.fromJSDate(new Date(instant), { zone: timeZone });
 }
 
+/** Days from 1970-01-01 to the calendar date of `instant` in `timeZone`. */
+function getEpochDay(instant: Instant, timeZone: string): number {
+  const { year, month, day } = toZonedDateTime(instant, timeZone);
+  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+}
+
 /** Calendar days from `now` to `instant` in `timeZone`: 0 today, -1 yesterday. */
 export function getDayOffset(
   instant: Instant,
   timeZone: string,
   now: Date,
 ): number {
-  const day = toZonedDateTime(instant, timeZone).startOf('day');
-  const today = toZonedDateTime(now, timeZone).startOf('day');
-  return Math.round(day.diff(today, 'days').days);
+  return getEpochDay(instant, timeZone) - getEpochDay(now, timeZone);
 }
 
 /** "9:12 AM" */

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { createElement } from 'react';
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import type {
   BrowserService,
@@ -175,5 +175,6 @@ export function createFakeServices({ fetch }: Pick<Services, 'fetch'>) {
     openSystemSettings: jest.fn(async () => {}),
     DateTimePicker: FakeDateTimePicker,
     CodeScanner: FakeCodeScanner,
+    Switch,
   } satisfies Services;
 }

@@ -9,6 +9,7 @@ import { filePicker } from './file-picker';
 import { createNotifications, openSystemSettings } from './notifications';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
+import { Switch } from './switch';
 import { textScaling } from './text-scaling';
 
 /** The services of the browser preview. A browser has no brightness or haptics. */
@@ -34,5 +35,6 @@ export function createBrowserServices({
     openSystemSettings,
     DateTimePicker,
     CodeScanner,
+    Switch,
   };
 }

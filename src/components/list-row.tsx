@@ -29,6 +29,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** Moves `value` and `trailing` below the title at any text size. */
   isStacked?: boolean;
+  /** A small control that stays at the end of the row at any text size. */
+  accessory?: ReactNode;
   error?: string;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -48,6 +50,7 @@ export function ListRow({
   value,
   trailing,
   isStacked = false,
+  accessory,
   error,
   onPress,
   hasChevron = false,
@@ -55,7 +58,9 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const hasStackedColumns = useIsLargeText() || isStacked;
+  const isLargeText = useIsLargeText();
+  const hasSecondColumn = Boolean(value || trailing);
+  const hasStackedColumns = hasSecondColumn && (isLargeText || isStacked);
 
   const content = (
     <>
@@ -97,6 +102,7 @@ export function ListRow({
           ) : null}
           {trailing}
         </View>
+        {accessory}
         {hasChevron && (
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Switch } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
+import { useServices } from '../services';
 import { useTheme } from '../theme';
 import { ListRow } from './list-row';
 
@@ -20,17 +21,13 @@ export function SwitchRow({
   isDisabled = false,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  // The preview's Switch takes the thumb color of the on state from activeThumbColor.
-  const thumbColors = {
-    thumbColor: colors.onFill,
-    activeThumbColor: colors.onFill,
-  };
+  const { Switch } = useServices();
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      trailing={
+      accessory={
         <Switch
           accessible
           // On a phone, Switch ignores aria-label.
@@ -40,7 +37,7 @@ export function SwitchRow({
           disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
           ios_backgroundColor={colors.inputBorder}
-          {...thumbColors}
+          thumbColor={colors.onFill}
           style={isDisabled && styles.disabled}
         />
       }

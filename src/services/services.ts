@@ -1,6 +1,7 @@
 import type { ComponentType, RefAttributes } from 'react';
 import type {
   StyleProp,
+  SwitchProps,
   TextInput,
   TextInputProps,
   TextProps,
@@ -162,4 +163,6 @@ export interface Services extends ServicesOptions {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A camera preview that asks for the camera permission when it mounts. */
   CodeScanner: ComponentType<CodeScannerProps>;
+  /** The platform's on/off control. */
+  Switch: ComponentType<SwitchProps>;
 }

@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, Switch } from 'react-native';
 
 import type { Services, ServicesOptions } from '../services';
 import { AndroidDateTimePicker } from './android-date-time-picker';
@@ -41,5 +41,6 @@ export function createNativeServices({
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     CodeScanner,
+    Switch,
   };
 }

@@ -9,7 +9,7 @@ import { createFakeServices } from './fake-services';
 const SAFE_AREA_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 /** Renders one component with the providers that the UI kit needs, and no router. */
-export function renderComponent(element: ReactElement) {
+export async function renderComponent(element: ReactElement) {
   const services = createFakeServices({ fetch: jest.fn() });
 
   function Providers({ children }: PropsWithChildren) {
@@ -21,5 +21,6 @@ export function renderComponent(element: ReactElement) {
       </ServicesProvider>
     );
   }
-  return renderAsync(element, { wrapper: Providers });
+  await renderAsync(element, { wrapper: Providers });
+  return { services };
 }

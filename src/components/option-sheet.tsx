@@ -1,16 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, minHeights, radii, spacing } from '../theme';
+import {
+  createThemedStyles,
+  minHeights,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../theme';
 import { Icon } from './icon';
 import { Sheet } from './sheet';
 import { Text } from './text';
+
+const CHECKMARK_SIZE = 20;
 
 interface OptionContent {
   label: string;
   description?: string;
   /** An `IconTile` or `Avatar`. */
   leading?: ReactNode;
+  /** A pill at the end of the row. It moves below the label at large text. */
   trailing?: ReactNode;
 }
 
@@ -29,6 +38,7 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -54,9 +64,16 @@ export function OptionRow({
             {description}
           </Text>
         ) : null}
+        {isLargeText && trailing ? (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing}
-      {isSelected && <Icon name="checkmark" color="accent" />}
+      {!isLargeText && trailing}
+      <View style={styles.checkmark}>
+        {isSelected && (
+          <Icon name="checkmark" size={CHECKMARK_SIZE} color="accent" />
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -116,4 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.accentTint },
   pressed: { backgroundColor: colors.surfaceMuted },
   texts: { flex: 1 },
+  stackedTrailing: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  // Reserved in every row, so that the rows' trailing content is aligned.
+  checkmark: { width: CHECKMARK_SIZE },
 }));

@@ -61,7 +61,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { flex: 1, minHeight: minHeights.touchTarget },
+  input: {
+    flex: 1,
+    minHeight: minHeights.touchTarget,
+    paddingVertical: spacing.sm,
+  },
   clearButton: {
     width: minHeights.touchTarget,
     height: minHeights.touchTarget,

@@ -80,7 +80,12 @@ function SheetPanel({
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.titleArea}>
           <View style={styles.handle} />
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.6}
+          >
             {title}
           </Text>
         </View>

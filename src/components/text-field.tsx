@@ -127,11 +127,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { flex: 1, minHeight: minHeights.input - 2 },
+  input: {
+    flex: 1,
+    minHeight: minHeights.input - 2,
+    paddingVertical: spacing.sm,
+  },
   multilineInput: {
     minHeight: 88,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
 }));

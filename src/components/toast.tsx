@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceOverlay,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   texts: { flexShrink: 1 },

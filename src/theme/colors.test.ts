@@ -29,7 +29,12 @@ const textColors: ColorName[] = [
   'danger',
   'info',
 ];
-const surfaceColors: ColorName[] = ['background', 'surface', 'surfaceMuted'];
+const surfaceColors: ColorName[] = [
+  'background',
+  'surface',
+  'surfaceMuted',
+  'surfaceOverlay',
+];
 
 const textPairs: ColorName[][] = [
   ...textColors.flatMap((text) =>

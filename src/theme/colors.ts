@@ -4,6 +4,8 @@ export const lightColors = {
   surfaceMuted: '#eceef2',
   /** A selected control on `surfaceMuted`. */
   surfaceRaised: '#ffffff',
+  /** A toast, which must stand out from the cards behind it. */
+  surfaceOverlay: '#ffffff',
   border: '#e2e6eb',
   inputBorder: '#8590a2',
   text: '#0f172a',
@@ -41,6 +43,7 @@ export const darkColors: Colors = {
   surface: '#16181d',
   surfaceMuted: '#22252c',
   surfaceRaised: '#3a3f4b',
+  surfaceOverlay: '#2b2f38',
   border: '#272a32',
   inputBorder: '#667085',
   text: '#f1f5f9',

@@ -1,7 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, minHeights, radii, spacing } from '../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  minHeights,
+  radii,
+  spacing,
+} from '../theme';
 import { Icon, type IconName } from './icon';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
@@ -45,6 +51,7 @@ export function Chip({
           variant="captionMedium"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.label}
         >
           {label}

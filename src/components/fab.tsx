@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, maxFontScales, radii, spacing } from '../theme';
 import { Icon, type IconName } from './icon';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
@@ -35,7 +35,11 @@ export function Fab({
       style={[styles.fab, isDisabled ? styles.disabled : styles.enabled]}
     >
       <Icon name={icon} size={22} color={labelColor} />
-      <Text variant="bodyStrong" color={labelColor} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="bodyStrong"
+        color={labelColor}
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
         {label}
       </Text>
     </PressableScale>

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { useServices } from '../services';
-import { typography, useTheme } from '../theme';
+import { maxFontScales, typography, useTheme } from '../theme';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,7 +20,7 @@ export function Input({ style, ...inputProps }: InputProps): ReactElement {
 
   return (
     <textScaling.TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.content}
       placeholderTextColor={colors.textSecondary}
       // Android takes its cursor and selection colors from the native theme.
       selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}

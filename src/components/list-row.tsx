@@ -85,7 +85,7 @@ export function ListRow({
               </Text>
             ) : null}
             {footnote ? (
-              <Text variant="footnote" color="textSecondary">
+              <Text variant="footnote" color="textSecondary" numberOfLines={2}>
                 {footnote}
               </Text>
             ) : null}

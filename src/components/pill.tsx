@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone, tones, useTheme } from '../theme';
+import {
+  maxFontScales,
+  radii,
+  spacing,
+  type Tone,
+  tones,
+  useTheme,
+} from '../theme';
 import { Text } from './text';
 
 interface PillProps {
@@ -19,7 +26,7 @@ export function Pill({ label, tone = 'neutral' }: PillProps): ReactElement {
       <Text
         variant="footnoteStrong"
         color={foreground}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {label}
       </Text>

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, minHeights, spacing } from '../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  minHeights,
+  spacing,
+} from '../theme';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
@@ -41,7 +46,7 @@ export function TabScreen({
           <Text
             role="heading"
             variant="title"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScales.screenTitle}
             style={styles.largeTitle}
           >
             {title}
@@ -96,7 +101,7 @@ export function StackScreen({
             role="heading"
             variant="bodyStrong"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScales.screenTitle}
             style={styles.headerTitle}
           >
             {title}

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, minHeights, radii, spacing } from '../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  minHeights,
+  radii,
+  spacing,
+} from '../theme';
 import { Icon } from './icon';
 import { Input } from './input';
 import { PressableScale } from './pressable-scale';
@@ -34,6 +40,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={maxFontScales.control}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

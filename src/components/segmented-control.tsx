@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, minHeights, radii, spacing } from '../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  minHeights,
+  radii,
+  spacing,
+} from '../theme';
 import { Text } from './text';
 
 interface SegmentedControlProps<Value extends string> {
@@ -41,6 +47,7 @@ export function SegmentedControl<Value extends string>({
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                maxFontSizeMultiplier={maxFontScales.control}
               >
                 {option.label}
               </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   fontFamilies,
+  maxFontScales,
   minHeights,
   radii,
   useFontScale,
@@ -35,7 +36,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fontScale = useFontScale();
+  const fontScale = Math.min(useFontScale(), maxFontScales.content);
 
   function renderStepButton(
     icon: IconName,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, minHeights } from '../theme';
+import { type ColorName, maxFontScales, minHeights } from '../theme';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 
@@ -32,7 +32,7 @@ export function TextButton({
       <Text
         variant={size === 'compact' ? 'captionStrong' : 'bodyStrong'}
         color={color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {label}
       </Text>

@@ -4,6 +4,7 @@ import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { useServices } from '../services';
 import {
   type ColorName,
+  maxFontScales,
   type TextVariant,
   typography,
   useTheme,
@@ -32,7 +33,7 @@ export function Text({
 
   return (
     <textScaling.Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.content}
       {...textProps}
       style={[
         typography[variant],

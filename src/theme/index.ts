@@ -1,5 +1,5 @@
 export { type ColorName, type Tone, tones } from './colors';
-export { minHeights, motion, radii, spacing } from './metrics';
+export { maxFontScales, minHeights, motion, radii, spacing } from './metrics';
 export {
   fontAssets,
   fontFamilies,

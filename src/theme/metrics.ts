@@ -23,6 +23,13 @@ export const minHeights = {
   touchTarget: 44,
 } as const;
 
+/** Values of `maxFontSizeMultiplier`. What does not scroll grows less, to leave room for content. */
+export const maxFontScales = {
+  content: 2,
+  control: 1.5,
+  screenTitle: 1.4,
+} as const;
+
 export const motion = {
   fastMs: 150,
   slowMs: 250,

@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
-import { getLocalDatabaseUrl } from '../src/db/local-database.js';
 import { parseEnvironment } from '../src/environment.js';
+import { getLocalDatabaseUrl } from './local-database.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

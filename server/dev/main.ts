@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { systemClock } from '../src/clock.js';
 import { createDatabase } from '../src/db/database.js';
-import { createDatabaseIfMissing } from '../src/db/local-database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { createLogger, serializeError } from '../src/logger.js';
 import { createSmtpMailSender } from '../src/mail/smtp-mail-sender.js';
@@ -15,6 +14,7 @@ import {
   recordMail,
 } from './inbox/inbox.js';
 import { startSmtpSink } from './inbox/smtp-sink.js';
+import { createDatabaseIfMissing } from './local-database.js';
 import { TEST_LOGINS } from './seed/members.js';
 import { seedEmptyDatabase } from './seed/seed-database.js';
 import {

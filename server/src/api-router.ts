@@ -2,7 +2,6 @@ import { addAccountDeletionRoutes } from './features/account-deletion/routes.js'
 import { addAuthRoutes } from './features/auth/routes.js';
 import { addCommunityRoutes } from './features/communities/routes.js';
 import { addControllerRoutes } from './features/controllers/routes.js';
-import { addEventExportRoutes } from './features/events/export-routes.js';
 import { addEventRoutes } from './features/events/routes.js';
 import { addGateRoutes } from './features/gates/routes.js';
 import { addHealthRoutes } from './features/health/routes.js';
@@ -24,7 +23,6 @@ export function createApiRouter(): ApiRouter {
   addControllerRoutes(router);
   addGateRoutes(router);
   addPassRoutes(router);
-  addEventExportRoutes(router);
   addEventRoutes(router);
   addAuthRoutes(router);
   addHostedSignInRoutes(router);

@@ -68,7 +68,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     context,
     stop: async () => {
-      context.eventStreams.closeAll();
+      context.eventStreams.closeAllStreams();
       await Promise.all([closeHttpServer(httpServer), channel.close()]);
       await Promise.all(jobRunners.map((runner) => runner.stop()));
       await listener.close();

@@ -2,14 +2,12 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { createInterface } from 'node:readline';
 import Papa from 'papaparse';
-import { vi } from 'vitest';
 import { getOnlyRow } from '../src/db/rows.js';
 import { gateEvents, type GateEvent } from '../src/db/schema/index.js';
 import type { TestMember } from './fixtures.js';
 import type { TestClient } from './test-client.js';
 import type { TestServer } from './test-server.js';
-
-const WAIT_OPTIONS = { timeout: 10_000 };
+import { waitUntil } from './wait-until.js';
 
 /** Inserts an app_open event by `actor`, or a manual event without one. */
 export async function insertEvent(
@@ -50,10 +48,7 @@ export async function openEventStream(server: TestServer, client: TestClient) {
     isEnded: false,
     disconnect: () => request.destroy(),
     waitForEvent: (eventId: string) =>
-      vi.waitUntil(
-        () => stream.events.find(({ id }) => id === eventId),
-        WAIT_OPTIONS,
-      ),
+      waitUntil(() => stream.events.find(({ id }) => id === eventId)),
   };
 
   let eventName = '';
@@ -69,7 +64,7 @@ export async function openEventStream(server: TestServer, client: TestClient) {
     .on('close', () => (stream.isEnded = true))
     // Destroying the request fails the response with ECONNRESET.
     .on('error', () => undefined);
-  await vi.waitUntil(() => eventName === 'stream_ready', WAIT_OPTIONS);
+  await waitUntil(() => eventName === 'stream_ready');
   return stream;
 }
 

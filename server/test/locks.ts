@@ -1,9 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { vi } from 'vitest';
 import type { TestServer } from './test-server.js';
-
-const WAIT_OPTIONS = { timeout: 10_000 };
+import { waitUntil } from './wait-until.js';
 
 async function countBlockedQueries(server: TestServer) {
   const { rows } = await server.db.execute(
@@ -16,9 +14,8 @@ export async function waitForBlockedQueries(
   server: TestServer,
   queryCount: number,
 ) {
-  await vi.waitUntil(
+  await waitUntil(
     async () => (await countBlockedQueries(server)) === queryCount,
-    WAIT_OPTIONS,
   );
 }
 
@@ -40,9 +37,8 @@ export async function interleaveRequests<First, Second>(
     const second = Promise.resolve(sendSecond()).finally(() => {
       isSecondComplete = true;
     });
-    await vi.waitUntil(
+    await waitUntil(
       async () => isSecondComplete || (await countBlockedQueries(server)) === 2,
-      WAIT_OPTIONS,
     );
     return [first, second] as const;
   });

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { TestClient } from './test-client.js';
 import type { TestServer } from './test-server.js';
+import { waitUntil } from './wait-until.js';
 
 export class TestController extends TestClient {
   constructor(
@@ -33,8 +33,12 @@ export class TestController extends TestClient {
     const commands: { commandId: string; openSeconds: number }[] = [];
     socket.on('message', async (data) => {
       const { type, ...message } = JSON.parse(String(data));
-      (type === 'open_command' ? commands : statuses).push(message);
-      if (type === 'open_command' && isAcknowledging) {
+      if (type === 'controller_status') {
+        statuses.push(message);
+        return;
+      }
+      commands.push(message);
+      if (isAcknowledging) {
         await this.post('/controller/ack', {
           commandId: message.commandId,
           state: 'acked',
@@ -42,8 +46,7 @@ export class TestController extends TestClient {
       }
     });
     await once(socket, 'message');
-    const waitForCommand = () =>
-      vi.waitUntil(() => commands.at(-1), { timeout: 10_000 });
+    const waitForCommand = () => waitUntil(() => commands.at(-1));
     return { socket, statuses, commands, waitForCommand };
   }
 }

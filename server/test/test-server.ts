@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll } from 'vitest';
-import { createDatabase, type Database } from '../src/db/database.js';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   getLocalDatabaseUrl,
   replaceDatabaseName,
-} from '../src/db/local-database.js';
+} from '../dev/local-database.js';
+import { createDatabase, type Database } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import type { Context, Dependencies } from '../src/dependencies.js';
 import { loadAppLinks } from '../src/features/app-links/config.js';

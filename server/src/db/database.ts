@@ -39,7 +39,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 
 /**
  * Drizzle's own transaction on a pool never releases the client when BEGIN
- * fails, so each lost connection would shrink the pool for good.
+ * fails, so each lost connection would shrink the pool permanently.
  */
 function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   return async (runQueries, config) => {

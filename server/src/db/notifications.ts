@@ -110,7 +110,7 @@ export class NotificationListener extends EventEmitter<
     );
   }
 
-  /** Detects a silent connection with a query, and reopens a lost one. */
+  /** Detects an unresponsive connection with a query, and reopens a lost one. */
   private async checkConnection(): Promise<void> {
     const { client } = this;
     try {

@@ -15,39 +15,39 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Counts `count` uses by `key` across all instances; throws rate_limited past the limit. */
+/** Counts `useCount` uses by `key` across all instances; throws rate_limited past the limit. */
 export async function consumeRateLimit(
   db: Database,
   limit: RateLimit,
   key: string,
-  count = 1,
+  useCount = 1,
 ): Promise<void> {
   await consumePoints(
     createPostgresLimiter(db, limit),
     limit,
     hashSecret(key),
-    count,
+    useCount,
   );
 }
 
-/** Reverses `count` uses that consumeRateLimit counted. */
+/** Reverses `useCount` uses that consumeRateLimit counted. */
 export async function refundRateLimit(
   db: Database,
   limit: RateLimit,
   key: string,
-  count = 1,
+  useCount = 1,
 ): Promise<void> {
-  await createPostgresLimiter(db, limit).reward(hashSecret(key), count);
+  await createPostgresLimiter(db, limit).reward(hashSecret(key), useCount);
 }
 
 export async function consumePoints(
   limiter: RateLimiterAbstract,
   limit: RateLimit,
   key: string,
-  count: number,
+  useCount: number,
 ): Promise<void> {
   try {
-    await limiter.consume(key, count);
+    await limiter.consume(key, useCount);
   } catch (error) {
     throw error instanceof RateLimiterRes
       ? createRateLimitError(limit, error.msBeforeNext)

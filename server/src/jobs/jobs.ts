@@ -49,7 +49,7 @@ export async function enqueueJobs(
 
 /**
  * Releases the jobs that have been locked since before `cutoff`, whose instance
- * has died or lost its connection. The queue itself would wait 4 hours.
+ * crashed or lost its connection. The queue itself would wait 4 hours.
  */
 export async function unlockAbandonedJobs(
   db: Queryable,

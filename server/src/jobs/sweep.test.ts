@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestCommunity, createTestEmail } from '../../test/fixtures.js';
 import { useTestServer } from '../../test/test-server.js';
+import { waitUntil } from '../../test/wait-until.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock.js';
 import { controllers, guestPasses, openCommands } from '../db/schema/index.js';
 import { runSweep } from './sweep.js';
@@ -20,7 +21,7 @@ async function startBlockedJob() {
   await manager
     .post('/invites', { email: createTestEmail(), unit: '7', role: 'resident' })
     .expect(201);
-  await vi.waitUntil(() => sendMail.mock.calls.length, { timeout: 10_000 });
+  await waitUntil(() => sendMail.mock.calls.length);
   return sendMail;
 }
 

@@ -57,7 +57,7 @@ export async function deleteCommunityRecords(
   transaction: Queryable,
   communityId: string,
 ): Promise<void> {
-  // Without a membership row, these users would join their next invite unasked.
+  // Without a membership row, these users would accept their next invite automatically.
   await transaction
     .insert(formerMembers)
     .select(

@@ -11,7 +11,7 @@ import { ApiError } from '../../http/api-error.js';
 import { toApiError } from '../../http/error-handler.js';
 import { authenticateController } from './authenticate-controller.js';
 import { ControllerConnection } from './controller-connection.js';
-import { isPairingCodeDue } from './pairing-code.js';
+import { needsPairingCode } from './pairing-code.js';
 import { firmwareVersionSchema } from './schemas.js';
 
 const HEARTBEAT_INTERVAL_MS = 5_000;
@@ -69,9 +69,8 @@ export class ControllerChannel {
         request.headers['x-firmware-version'],
       ).data;
       this.webSocketServer.handleUpgrade(request, socket, head, (webSocket) => {
-        this.addConnection(controller.id, webSocket).markConnected(
-          firmwareVersion,
-        );
+        const connection = this.addConnection(controller.id, webSocket);
+        connection.markConnected(firmwareVersion);
       });
     } catch (error) {
       refuseUpgrade(request, socket as Socket, toApiError(error));
@@ -140,9 +139,9 @@ export class ControllerChannel {
       .where(inArray(controllers.connectionId, connectionIds))
       .returning({
         id: controllers.id,
-        isCodeDue: sql<boolean>`${isPairingCodeDue(now)}`,
+        needsCode: sql<boolean>`${needsPairingCode(now)}`,
       });
-    for (const row of rows.filter(({ isCodeDue }) => isCodeDue)) {
+    for (const row of rows.filter(({ needsCode }) => needsCode)) {
       this.connections.get(row.id)?.refreshStatus();
     }
   }

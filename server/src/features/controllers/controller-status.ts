@@ -1,6 +1,6 @@
 import type { Controller } from '../../db/schema/index.js';
 
-/** Over two heartbeat intervals. It covers an instance that died holding the socket. */
+/** Longer than two heartbeat intervals. It applies when an instance crashed with the socket open. */
 const HEARTBEAT_TIMEOUT_MS = 12_000;
 
 export function getControllerStatus(

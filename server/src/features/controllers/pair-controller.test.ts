@@ -11,7 +11,7 @@ async function registerController() {
     .post('/controller/register', { firmwareVersion: '1.0.0' })
     .expect(201);
   return {
-    device: new TestController(server, body.controllerId, body.secret),
+    controller: new TestController(server, body.controllerId, body.secret),
     pairingCode: body.pairingCode,
   };
 }
@@ -24,8 +24,8 @@ describe('the pairing code', () => {
   });
 
   it('is replaced on a connected controller after 15 minutes', async () => {
-    const { device, pairingCode } = await registerController();
-    const { statuses } = await device.connect();
+    const { controller, pairingCode } = await registerController();
+    const { statuses } = await controller.connect();
 
     server.clock.advanceBy(15 * MINUTE_MS);
 
@@ -36,7 +36,7 @@ describe('the pairing code', () => {
 describe('POST /controllers/pair', () => {
   it('ignores letter case, spaces and hyphens', async () => {
     const { manager, gate } = await createTestCommunity(server);
-    const { device, pairingCode } = await registerController();
+    const { controller, pairingCode } = await registerController();
     const typedCode =
       ` ${pairingCode.slice(0, 4)}-${pairingCode.slice(4)}`.toLowerCase();
 
@@ -46,15 +46,15 @@ describe('POST /controllers/pair', () => {
     });
 
     expect(response.body.controller).toMatchObject({
-      id: device.id,
+      id: controller.id,
       firmwareVersion: '1.0.0',
     });
   });
 
   it('sends the gate name to a controller on another instance', async () => {
     const { manager, gate } = await createTestCommunity(server);
-    const { device, pairingCode } = await registerController();
-    const { statuses } = await device
+    const { controller, pairingCode } = await registerController();
+    const { statuses } = await controller
       .withUrl((await server.addInstance()).url)
       .connect();
 

@@ -5,12 +5,12 @@ import { controllers, gates } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
+import type { ActiveMembership } from '../auth/active-membership.js';
 import {
   getGate,
   isCommunityGate,
   type GateResponse,
 } from '../gates/list-gates.js';
-import type { ActiveMembership } from '../auth/active-membership.js';
 import type { pairControllerSchema } from './schemas.js';
 
 const PAIRING_LIMIT: RateLimit = {

@@ -6,7 +6,7 @@ import type { Context } from '../../dependencies.js';
 
 export const PAIRING_CODE_LENGTH = 8;
 /** Omits 0, O, 1, I and L, which are easily confused. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const PAIRING_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const PAIRING_CODE_LIFETIME_MS = 15 * MINUTE_MS;
 
 export function generatePairingCode(now: Date): {
@@ -15,7 +15,7 @@ export function generatePairingCode(now: Date): {
 } {
   const characters = Array.from(
     { length: PAIRING_CODE_LENGTH },
-    () => ALPHABET[randomInt(ALPHABET.length)],
+    () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)],
   );
   return {
     pairingCode: characters.join(''),
@@ -23,7 +23,8 @@ export function generatePairingCode(now: Date): {
   };
 }
 
-export function isPairingCodeDue(now: Date): SQL | undefined {
+/** Matches the unpaired controllers whose code is missing or expired. */
+export function needsPairingCode(now: Date): SQL | undefined {
   return and(
     isNull(controllers.gateId),
     or(
@@ -42,5 +43,5 @@ export async function renewPairingCode(
   await db
     .update(controllers)
     .set(generatePairingCode(now))
-    .where(and(eq(controllers.id, controllerId), isPairingCodeDue(now)));
+    .where(and(eq(controllers.id, controllerId), needsPairingCode(now)));
 }

@@ -32,4 +32,35 @@ describe('POST /controller/events', () => {
       { at: '2027-03-01T10:00:00.000Z' },
     ]);
   });
+
+  it('stores a command_failed event with its reason', async () => {
+    const { manager, controller } = await createTestCommunity(server);
+    const events = [
+      {
+        id: 'event-1',
+        type: 'command_failed',
+        at: new Date(),
+        reason: 'relay',
+      },
+    ];
+
+    await controller.post('/controller/events', { events }).expect(204);
+
+    expect(await manager.listEvents()).toMatchObject([
+      { result: 'failed', reason: 'relay' },
+    ]);
+  });
+
+  it('refuses an unpaired controller', async () => {
+    const { manager, controller } = await createTestCommunity(server);
+    await manager.delete(`/controllers/${controller.id}`).expect(204);
+    const events = [{ id: 'event-1', type: 'manual', at: new Date() }];
+
+    const response = await controller.post('/controller/events', { events });
+
+    expect(response.body).toMatchObject({
+      status: 403,
+      errorCode: 'controller_unpaired',
+    });
+  });
 });

@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { getOnlyRow } from '../../db/rows.js';
-import { gateEvents, gates, type Controller } from '../../db/schema/index.js';
+import {
+  controllers,
+  gateEvents,
+  gates,
+  type Controller,
+} from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
 import { createUnpairedControllerError } from './authenticate-controller.js';
 import type { reportEventsSchema } from './schemas.js';
@@ -11,12 +15,14 @@ export async function reportEvents(
   controller: Controller,
   { events }: z.output<typeof reportEventsSchema>,
 ): Promise<void> {
-  if (controller.gateId === null) {
+  const [gate] = await db
+    .select({ id: gates.id, communityId: gates.communityId })
+    .from(gates)
+    .innerJoin(controllers, eq(controllers.gateId, gates.id))
+    .where(eq(controllers.id, controller.id));
+  if (!gate) {
     throw createUnpairedControllerError();
   }
-  const gate = getOnlyRow(
-    await db.select().from(gates).where(eq(gates.id, controller.gateId)),
-  );
   const now = clock.getNow();
   await db
     .insert(gateEvents)

@@ -10,7 +10,7 @@ import { useTestServer } from '../../../test/test-server.js';
 
 const server = useTestServer();
 
-/** Resolves once the instance has noticed the loss, with the promise of its reconnection. */
+/** Resolves once the instance has detected the loss, with the promise of its reconnection. */
 async function terminateListenConnection() {
   const { listener } = server.context;
   const disconnection = once(listener, 'disconnected');

@@ -1,12 +1,13 @@
 import { createSession, type Session } from 'better-sse';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Request, Response } from 'express';
+import { SECOND_MS } from '../../clock.js';
 import type { NotificationListener } from '../../db/notifications.js';
-import { communities, gateEvents, memberships } from '../../db/schema/index.js';
+import { gateEvents } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { ActiveMembership } from '../auth/active-membership.js';
-import { isEventVisible, redactEvent } from './event-visibility.js';
+import { listEventViewers, redactEvent } from './event-visibility.js';
 import { selectEvents } from './select-events.js';
 
 const KEEP_ALIVE_INTERVAL_MS = 15_000;
@@ -42,19 +43,19 @@ export class EventStreams {
           { err: error, eventId },
           'streaming an event failed',
         );
-        this.closeMatching((stream) => stream.communityId === communityId);
+        this.closeStreams((stream) => stream.communityId === communityId);
       });
     });
     listener.on('membership_changed', ({ id }) =>
-      this.closeMatching((stream) => stream.membershipId === id),
+      this.closeStreams((stream) => stream.membershipId === id),
     );
     listener.on('session_ended', ({ id }) =>
-      this.closeMatching((stream) => stream.sessionId === id),
+      this.closeStreams((stream) => stream.sessionId === id),
     );
-    listener.on('disconnected', () => this.closeAll());
+    listener.on('disconnected', () => this.closeAllStreams());
   }
 
-  async open(
+  async openStream(
     membership: ActiveMembership,
     sessionId: string,
     request: Request,
@@ -67,15 +68,15 @@ export class EventStreams {
         'the LISTEN connection is down',
       );
     }
-    if (
-      this.findMatching((stream) => stream.userId === userId).length >=
-      MAX_STREAMS_PER_USER
-    ) {
+    const userStreams = this.filterStreams(
+      (stream) => stream.userId === userId,
+    );
+    if (userStreams.length >= MAX_STREAMS_PER_USER) {
       throw new ApiError(
         'rate_limited',
         `a user has at most ${MAX_STREAMS_PER_USER} open streams`,
         {
-          retryAfterSeconds: KEEP_ALIVE_INTERVAL_MS / 1_000,
+          retryAfterSeconds: KEEP_ALIVE_INTERVAL_MS / SECOND_MS,
         },
       );
     }
@@ -85,7 +86,7 @@ export class EventStreams {
       headers: { 'Cache-Control': 'no-store, no-transform' },
       retry: null,
     });
-    // Either can have happened during the await, and neither is signalled again.
+    // Either can have happened during the await, and neither is signaled again.
     if (response.closed || !this.listener.isConnected) {
       response.end();
       return;
@@ -107,18 +108,18 @@ export class EventStreams {
     sseSession.push({}, 'stream_ready');
   }
 
-  closeAll(): void {
-    this.closeMatching(() => true);
+  closeAllStreams(): void {
+    this.closeStreams(() => true);
   }
 
-  private findMatching(
+  private filterStreams(
     isMatch: (stream: EventStream) => boolean,
   ): EventStream[] {
     return [...this.streams].filter(isMatch);
   }
 
-  private closeMatching(isMatch: (stream: EventStream) => boolean): void {
-    this.findMatching(isMatch).forEach((stream) => this.closeStream(stream));
+  private closeStreams(isMatch: (stream: EventStream) => boolean): void {
+    this.filterStreams(isMatch).forEach((stream) => this.closeStream(stream));
   }
 
   private closeStream(stream: EventStream): void {
@@ -133,33 +134,17 @@ export class EventStreams {
   ): Promise<void> {
     const isInCommunity = (stream: EventStream): boolean =>
       stream.communityId === communityId;
-    if (this.findMatching(isInCommunity).length === 0) {
+    if (this.filterStreams(isInCommunity).length === 0) {
       return;
     }
     const { db } = this.dependencies;
     const [[event], viewers] = await Promise.all([
       selectEvents(db, eq(gateEvents.id, eventId), 1),
-      db
-        .select({ id: memberships.id, role: memberships.role })
-        .from(gateEvents)
-        .innerJoin(communities, eq(communities.id, gateEvents.communityId))
-        .innerJoin(memberships, eq(memberships.communityId, communities.id))
-        .where(
-          and(
-            eq(gateEvents.id, eventId),
-            eq(memberships.status, 'active'),
-            isEventVisible({
-              id: memberships.id,
-              role: memberships.role,
-              residentsSeeAll: communities.residentsSeeAll,
-            }),
-          ),
-        ),
+      listEventViewers(db, eventId),
     ]);
     const viewersById = new Map(viewers.map((viewer) => [viewer.id, viewer]));
-    for (const { membershipId, sseSession, response } of this.findMatching(
-      isInCommunity,
-    )) {
+    const communityStreams = this.filterStreams(isInCommunity);
+    for (const { membershipId, sseSession, response } of communityStreams) {
       const viewer = viewersById.get(membershipId);
       if (response.writableLength > MAX_BUFFERED_BYTES) {
         response.destroy();

@@ -30,16 +30,20 @@ const OTHER_OPENED_EVENTS = [
   'otherGuestEntry',
   'manualOpen',
 ];
-const OTHER_CLOSED_EVENTS = ['otherFailure', 'otherGuestDenial', 'unknownCode'];
+const OTHER_UNSUCCESSFUL_EVENTS = [
+  'otherFailure',
+  'otherGuestDenial',
+  'unknownCode',
+];
 const ALL_EVENTS = [
   ...OWN_EVENTS,
   ...OTHER_OPENED_EVENTS,
-  ...OTHER_CLOSED_EVENTS,
+  ...OTHER_UNSUCCESSFUL_EVENTS,
 ];
 
 async function createScenario(residentsSeeAll: boolean) {
-  const community = await createTestCommunity(server, { residentsSeeAll });
-  const { resident, gate } = community;
+  const fixture = await createTestCommunity(server, { residentsSeeAll });
+  const { resident, gate } = fixture;
   const neighbor = await createTestMember(server, gate.communityId);
   const ownPass = await resident.createGuestPass();
   const otherPass = await neighbor.createGuestPass({
@@ -71,7 +75,7 @@ async function createScenario(residentsSeeAll: boolean) {
     return eventIds;
   }
 
-  return { ...community, neighbor, otherPass, insertEvents };
+  return { ...fixture, neighbor, otherPass, insertEvents };
 }
 
 function sortById(events) {

@@ -1,5 +1,11 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
-import { gateEvents, type Membership } from '../../db/schema/index.js';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import {
+  communities,
+  gateEvents,
+  memberships,
+  type Membership,
+} from '../../db/schema/index.js';
 import type { ResponseOf } from '../../http/add-route.js';
 import type { gateEventSchema } from './schemas.js';
 import type { EventRow } from './select-events.js';
@@ -20,6 +26,30 @@ export function isEventVisible({ id, role, residentsSeeAll }: Viewer): SQL {
     or ${gateEvents.membershipId} = ${id}
     or (${residentsSeeAll} and ${gateEvents.result} = 'opened')
   )`;
+}
+
+/** Returns the active members who may see the event. */
+export function listEventViewers(
+  db: Database,
+  eventId: string,
+): Promise<Pick<Membership, 'id' | 'role'>[]> {
+  const { id, role } = memberships;
+  return db
+    .select({ id, role })
+    .from(gateEvents)
+    .innerJoin(communities, eq(communities.id, gateEvents.communityId))
+    .innerJoin(memberships, eq(memberships.communityId, communities.id))
+    .where(
+      and(
+        eq(gateEvents.id, eventId),
+        eq(memberships.status, 'active'),
+        isEventVisible({
+          id,
+          role,
+          residentsSeeAll: communities.residentsSeeAll,
+        }),
+      ),
+    );
 }
 
 /** Removes other people's names, units and ids from an event that a resident sees. */

@@ -8,7 +8,7 @@ import type { GateEventResponse } from './event-visibility.js';
 import { listEvents } from './list-events.js';
 import type { eventFiltersSchema } from './schemas.js';
 
-const BATCH_SIZE = 500;
+const BATCH_EVENT_COUNT = 500;
 
 const COLUMN_TITLES = [
   'Time',
@@ -64,7 +64,7 @@ function createTimeFormatter(timeZone: string): (time: Date) => string {
   };
 }
 
-function toRecord(
+function toCsvRecord(
   event: GateEventResponse,
   formatTime: (time: Date) => string,
 ): (string | null)[] {
@@ -98,10 +98,10 @@ export async function* generateEventCsv(
     const { items, nextCursor } = await listEvents(context, membership, {
       ...filters,
       cursor,
-      limit: BATCH_SIZE,
+      limit: BATCH_EVENT_COUNT,
     });
     yield stringify(
-      items.map((event) => toRecord(event, formatTime)),
+      items.map((event) => toCsvRecord(event, formatTime)),
       {
         record_delimiter: 'windows',
         escape_formulas: true,

@@ -61,8 +61,8 @@ function matchesFilters(
 ): SQL | undefined {
   // Filtering redacted events by person or pass would reveal whose they are.
   const isFilteredByPerson = Boolean(passId ?? membershipId);
-  // Other people's events of these types are never visible. Saying so lets the
-  // query read the member's events instead of all events of the type.
+  // Other people's events of these types are never visible. Without that branch of
+  // the condition, the query reads the member's events instead of all of the type.
   const isNeverOpened = type === 'denied_scan' || type === 'command_failed';
   const residentsSeeAll =
     community.residentsSeeAll && !isFilteredByPerson && !isNeverOpened;

@@ -32,7 +32,7 @@ async function createOpenFixture() {
   };
 }
 
-describe('POST /gates/:gateId/open', () => {
+describe('POST /gates/{gateId}/open', () => {
   it('sends the command to the controller and returns it acked', async () => {
     const { resident, controller, openPath } = await createOpenFixture();
     const { commands } = await controller.connect();

@@ -42,14 +42,13 @@ export async function acknowledgeCommand(
     eq(openCommands.gateId, gateId),
     gt(openCommands.createdAt, getAckCutoff(context)),
   );
-  if (
-    (await settleCommands(
-      context,
-      state,
-      isCurrentCommand,
-      acknowledgementId,
-    )) > 0
-  ) {
+  const settledCount = await settleCommands(
+    context,
+    state,
+    isCurrentCommand,
+    acknowledgementId,
+  );
+  if (settledCount > 0) {
     return;
   }
   // The relay closes only on a 204, so a retry after a lost response must get one too.

@@ -12,6 +12,12 @@ const validFields = {
 
 beforeEach(() => server.clock.setNow('2027-03-01T10:00:00Z'));
 
+async function createGuestPasses(member, passCount) {
+  for (let index = 0; index < passCount; index++) {
+    await member.createGuestPass();
+  }
+}
+
 describe('POST /passes', () => {
   it('returns an active pass that starts now', async () => {
     const { resident } = await createTestCommunity(server);
@@ -76,33 +82,56 @@ describe('POST /passes', () => {
   });
 
   it.each([
-    [{ guestName: '   ' }, 'guestName', 'too_small'],
-    [{ guestName: 'a'.repeat(61) }, 'guestName', 'too_big'],
-    [{ guestName: 'a\0b' }, 'guestName', 'custom'],
-    [{ note: 'a'.repeat(501) }, 'note', 'too_big'],
-    [{ maxUses: 0 }, 'maxUses', 'too_small'],
-    [{ maxUses: 11 }, 'maxUses', 'too_big'],
-    [{ startsAt: '2027-03-02T10:00:00Z' }, 'expiresAt', 'before_start'],
+    ['a blank guestName', { guestName: '   ' }, 'guestName', 'too_small'],
     [
+      'a 61-character guestName',
+      { guestName: 'a'.repeat(61) },
+      'guestName',
+      'too_big',
+    ],
+    ['NUL in guestName', { guestName: 'a\0b' }, 'guestName', 'custom'],
+    ['a 501-character note', { note: 'a'.repeat(501) }, 'note', 'too_big'],
+    ['maxUses 0', { maxUses: 0 }, 'maxUses', 'too_small'],
+    ['maxUses above maxPassUses', { maxUses: 11 }, 'maxUses', 'too_big'],
+    [
+      'expiresAt equal to startsAt',
+      { startsAt: '2027-03-02T10:00:00Z' },
+      'expiresAt',
+      'before_start',
+    ],
+    [
+      'expiresAt equal to the current time',
       { startsAt: '2027-02-28T00:00:00Z', expiresAt: '2027-03-01T10:00:00Z' },
       'expiresAt',
       'in_past',
     ],
-    [{ expiresAt: '2027-03-31T10:00:00.001Z' }, 'expiresAt', 'window_too_long'],
-    [{ expiresAt: '2027-03-02T10:00:00' }, 'expiresAt', 'invalid_format'],
     [
+      'a window over 720 hours',
+      { expiresAt: '2027-03-31T10:00:00.001Z' },
+      'expiresAt',
+      'window_too_long',
+    ],
+    [
+      'expiresAt without an offset',
+      { expiresAt: '2027-03-02T10:00:00' },
+      'expiresAt',
+      'invalid_format',
+    ],
+    [
+      'a schedule without weekdays',
       { schedule: { weekdays: [], startTime: '08:00', endTime: '12:00' } },
       'schedule.weekdays',
       'too_small',
     ],
     [
+      'a schedule that starts at 24:00',
       { schedule: { weekdays: [1], startTime: '24:00', endTime: '12:00' } },
       'schedule.startTime',
       'invalid_format',
     ],
   ])(
-    'refuses invalid input %# and names the field',
-    async (fields, field, errorCode) => {
+    'refuses %s and names the field',
+    async (_description, fields, field, errorCode) => {
       const { resident } = await createTestCommunity(server, {
         maxPassUses: 10,
       });
@@ -155,9 +184,3 @@ describe('POST /passes', () => {
     });
   });
 });
-
-async function createGuestPasses(member, passCount) {
-  for (let index = 0; index < passCount; index++) {
-    await member.createGuestPass();
-  }
-}

@@ -6,7 +6,7 @@ export const MAX_PASS_USES = 50;
 
 export type PassStatus = GuestPass['status'];
 
-/** The stored status changes to expired only at the next sweep; this one does at expiresAt. */
+/** Returns expired from expiresAt on, whereas the stored status changes at the next sweep. */
 export function getPassStatus(
   pass: Pick<GuestPass, 'status' | 'expiresAt'>,
   now: Date,
@@ -21,8 +21,8 @@ export function hasPassStatus(status: PassStatus, now: Date): SQL | undefined {
   const isStoredAsActive = eq(guestPasses.status, 'active');
   switch (status) {
     case 'active':
-      // The planner takes status and expiresAt for independent, expects few rows
-      // and sorts every active pass. coalesce hides the second condition from it.
+      // The planner treats status and expiresAt as independent, underestimates the
+      // row count and sorts every active pass. coalesce prevents that estimate.
       return and(
         isStoredAsActive,
         sql`coalesce(${gt(guestPasses.expiresAt, now)})`,

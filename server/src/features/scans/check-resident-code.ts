@@ -1,7 +1,7 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { Secret, TOTP } from 'otpauth';
-import { definePreparedQuery } from '../../db/prepared-query.js';
 import type { Database } from '../../db/database.js';
+import { definePreparedQuery } from '../../db/prepared-query.js';
 import {
   memberships,
   residentPasses,

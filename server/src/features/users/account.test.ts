@@ -68,7 +68,7 @@ describe('GET /me', () => {
     },
   );
 
-  it('lists a new invite in place of a removed membership in the same community', async () => {
+  it('lists a new invite instead of a removed membership in the same community', async () => {
     const { resident, manager } = await createTestCommunity(server);
     await resident.setStatus('removed');
     await inviteUser(manager, resident);

@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/gatepost_dev';
-const environmentFile = new URL('../../.env', import.meta.url);
+const environmentFile = new URL('../.env', import.meta.url);
 
 /** Returns DATABASE_URL from the environment or server/.env, or the default. */
 export function getLocalDatabaseUrl(): string {

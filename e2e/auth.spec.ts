@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test';
-
+import {
+  getWrongCode,
+  inviteToNewCommunity,
+  requestSignInCode,
+} from './actions/auth.js';
 import { createGuestPass, expect, getData, test } from './harness/index.js';
-import type { TestServer } from './harness/server.js';
 import { createUser } from './harness/users.js';
-
-function requestSignInCode(
-  page: Page,
-  server: TestServer,
-  email: string,
-): Promise<string> {
-  return server.inbox.receiveSignInCode(email, async () => {
-    await page.getByRole('textbox', { name: /email/i }).fill(email);
-    await page.getByRole('button', { name: 'Email me a code' }).click();
-  });
-}
 
 test('the emailed code still works after a wrong one', async ({
   page,
@@ -23,7 +14,7 @@ test('the emailed code still works after a wrong one', async ({
   await page.goto('/');
   const signInCode = await requestSignInCode(page, server, resident.email);
   const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
-  await codeField.fill(signInCode === '111111' ? '222222' : '111111');
+  await codeField.fill(getWrongCode(signInCode));
   await expect(
     page.getByText("That code didn't match. Try again."),
   ).toBeVisible();
@@ -35,9 +26,9 @@ test('the emailed code still works after a wrong one', async ({
 
 test('the hosted page signs the app in', async ({ page, server, resident }) => {
   await page.goto('/');
-  const popupOpened = page.waitForEvent('popup');
+  const popupPromise = page.waitForEvent('popup');
   await page.getByRole('button', { name: 'Sign in with your browser' }).click();
-  const hostedPage = await popupOpened;
+  const hostedPage = await popupPromise;
   const signInCode = await requestSignInCode(
     hostedPage,
     server,
@@ -82,16 +73,7 @@ test("an accepted invite opens a community without the first one's passes", asyn
     email: 'lee@example.com',
     name: 'Lee Chen',
   });
-  await getData(
-    otherManager.api.POST('/communities', {
-      body: { name: 'Lakeview', timezone: 'America/Denver' },
-    }),
-  );
-  await getData(
-    otherManager.api.POST('/invites', {
-      body: { email: resident.email, unit: '3', role: 'resident' },
-    }),
-  );
+  await inviteToNewCommunity(otherManager, 'Lakeview', resident.email);
   await signIn(resident);
   await page.getByRole('tab', { name: 'Passes' }).click();
   await expect(page.getByText('Maria Lopez')).toBeVisible();

@@ -1,3 +1,4 @@
+import { getHostedSignInUrl, requestSignInCode } from './actions/auth.js';
 import {
   createGuestPass,
   decodeQrCode,
@@ -39,16 +40,8 @@ test("the browser follows the hosted sign-in's redirect to the app", async ({
   server,
   resident,
 }) => {
-  const query = new URLSearchParams({
-    redirect_uri: 'gatepost://auth/callback',
-    code_challenge: 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM',
-    state: 'expected-state',
-  });
-  await page.goto(`${server.url}/auth/sign-in?${query}`);
-  await page.getByLabel('Email').fill(resident.email);
-  const signInCode = await server.inbox.receiveSignInCode(resident.email, () =>
-    page.getByRole('button', { name: 'Email me a code' }).click(),
-  );
+  await page.goto(getHostedSignInUrl(server, 'expected-state'));
+  const signInCode = await requestSignInCode(page, server, resident.email);
   const callbackPromise = page.waitForRequest(/^gatepost:/);
 
   await page.getByLabel('Code').fill(signInCode);
@@ -64,10 +57,7 @@ test('the deletion page removes a resident from the community', async ({
   resident,
 }) => {
   await page.goto(`${server.url}/account/delete`);
-  await page.getByLabel('Email').fill(resident.email);
-  const signInCode = await server.inbox.receiveSignInCode(resident.email, () =>
-    page.getByRole('button', { name: 'Email me a code' }).click(),
-  );
+  const signInCode = await requestSignInCode(page, server, resident.email);
 
   await page.getByLabel('Code').fill(signInCode);
   await page.getByRole('button', { name: 'Delete my account' }).click();

@@ -1,6 +1,7 @@
 import type { Schemas } from '../api';
 
-export type Account = Schemas['Account'];
+/** Without serverTime, an unchanged account keeps its identity and causes no render. */
+export type Account = Omit<Schemas['Account'], 'serverTime'>;
 export type Membership = Schemas['OwnMembership'];
 
 export const ACCOUNT_QUERY_KEY = ['account'];

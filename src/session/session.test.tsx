@@ -2,9 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../dev/fake-api';
 import { FAKE_SESSION_TOKEN } from '../../dev/fake-api/account';
+import { createFakeServices } from '../../test/fake-services';
 import { pressButton } from '../../test/press-button';
 import { advanceTime, renderApp } from '../../test/render-app';
 import { readAsyncStorage } from '../../test/storage';
+import { ACCOUNT_QUERY_KEY } from './account';
+import { Session } from './session';
 import { getResidentPassStorageKey, SESSION_TOKEN_KEY } from './token-storage';
 
 /** Long enough for a refetch of the gates and a write of the persisted cache. */
@@ -223,6 +226,22 @@ describe('sign-out', () => {
     await confirmSignOut();
 
     expect(screen.queryByText(/You've been signed out/)).toBeNull();
+  });
+});
+
+describe('loadAccount', () => {
+  it('keeps the cached object when only serverTime has changed', async () => {
+    jest.useFakeTimers();
+    const api = new FakeApi();
+    const session = new Session(createFakeServices({ fetch: api.fetch }));
+    const firstAccount = await session.loadAccount();
+    api.state.clockOffsetMs = 60_000;
+
+    await session.loadAccount();
+
+    expect(session.queryClient.getQueryData(ACCOUNT_QUERY_KEY)).toBe(
+      firstAccount,
+    );
   });
 });
 

@@ -124,11 +124,13 @@ export class Session {
 
   private async fetchAccount(signal?: AbortSignal): Promise<Account> {
     const sentAtMs = Date.now();
-    const account = await this.createApi().get('/me', { signal });
+    const { serverTime, ...account } = await this.createApi().get('/me', {
+      signal,
+    });
     const roundTripMs = Date.now() - sentAtMs;
     if (roundTripMs <= MAX_CLOCK_SAMPLE_ROUND_TRIP_MS) {
       const clockOffsetMs =
-        Date.parse(account.serverTime) - (sentAtMs + roundTripMs / 2);
+        Date.parse(serverTime) - (sentAtMs + roundTripMs / 2);
       this.store.setState({ clockOffsetMs });
     }
     return account;

@@ -4,6 +4,10 @@
   gap: 16px;
 }
 
+.card + .form {
+  margin-top: 8px;
+}
+
 .field {
   display: grid;
   gap: 8px;
@@ -28,6 +32,11 @@
 .field input[aria-invalid='true'] {
   border-color: var(--danger);
   outline-color: var(--danger);
+}
+
+.field .code-input::placeholder {
+  color: var(--input-border);
+  font-weight: 400;
 }
 
 .field .code-input {

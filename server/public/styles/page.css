@@ -15,6 +15,10 @@
   gap: 16px;
 }
 
+.page main:has(.message) {
+  margin-block: auto;
+}
+
 .page-glow {
   background: radial-gradient(22rem 20rem at 50% 7rem, var(--glow), transparent)
     no-repeat;
@@ -48,7 +52,7 @@
 }
 
 .intro p {
-  text-wrap: pretty;
+  text-wrap: balance;
 }
 
 .intro-mark {
@@ -74,20 +78,25 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: 2.5rem;
-  height: 2.5rem;
+  width: 40px;
+  height: 40px;
   border-radius: 12px;
 }
 
+.icon-tile .icon {
+  width: 20px;
+  height: 20px;
+}
+
 .icon-tile-large {
-  width: 5rem;
-  height: 5rem;
+  width: 80px;
+  height: 80px;
   border-radius: 24px;
 }
 
 .icon-tile-large .icon {
-  width: 2.5rem;
-  height: 2.5rem;
+  width: 40px;
+  height: 40px;
   stroke-width: 1.4;
 }
 

@@ -23,7 +23,7 @@ export function renderSignInCodeMail(input: SignInCodeMailInput): Mail {
     subject,
     text: joinParagraphs([
       `Your Gatepost code is ${input.signInCode}`,
-      'Enter it where you asked for it. It works once, for 10 minutes. Keep it to yourself: anyone who has it can sign in as you.',
+      'Enter this code to continue. It works once, for 10 minutes. Keep it to yourself: anyone who has it can sign in as you.',
       "Didn't ask for a code? You can ignore this email.",
     ]),
     html: renderTemplate('mail/sign-in-code', { ...input, subject }),

@@ -12,7 +12,7 @@ import {
 
 async function openSettings(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).tap();
-  await expect(page.getByText('Gatepost 1.0.0')).toBeVisible();
+  await expect(page.getByText('Privacy policy')).toBeVisible();
 }
 
 async function openProfile(page: Page): Promise<void> {

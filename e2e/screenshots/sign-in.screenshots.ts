@@ -148,7 +148,7 @@ test('name', async ({ page, signIn, network }) => {
   await captureThemes(page, 'sign-in/name-failed');
 
   await network.disconnect();
-  await submitButton.tap();
+  await page.reload();
   await expect(page.getByText('Offline · Connect to continue')).toBeVisible();
   await captureThemes(page, 'sign-in/name-offline');
 });

@@ -1,9 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, IconTile, ListGroup, ListRow, Pill } from '../../components';
+import { Icon, IconTile, ListGroup, ListRow } from '../../components';
 import { type Membership, useAccess, useSelectCommunity } from '../../session';
 import { formatUnitAndRole } from './format-membership';
+
+interface CommunityRowProps {
+  membership: Membership;
+  onPress: () => void;
+}
+
+function CommunityRow({
+  membership,
+  onPress,
+}: CommunityRowProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const isCurrent = useAccess().membership?.id === membership.id;
+  const isSuspended = membership.status === 'suspended';
+  const communityName = membership.community.name;
+  const unitAndRole = formatUnitAndRole(membership);
+
+  return (
+    <ListRow
+      leading={
+        <IconTile icon="home-outline" tone={isCurrent ? 'accent' : 'neutral'} />
+      }
+      title={communityName}
+      subtitle={isSuspended ? t('switcher.suspended') : unitAndRole}
+      subtitleColor={isSuspended ? 'warning' : 'textSecondary'}
+      accessory={
+        isCurrent && <Icon name="checkmark-circle" size={24} color="accent" />
+      }
+      hasChevron={!isCurrent}
+      accessibilityLabel={
+        isCurrent
+          ? t('switcher.currentLabel', { communityName, unitAndRole })
+          : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}
 
 interface CommunityListProps {
   memberships: Membership[];
@@ -14,35 +51,14 @@ export function CommunityList({
   memberships,
   onSelected,
 }: CommunityListProps): ReactElement {
-  const { t } = useTranslation('auth');
-  const currentId = useAccess().membership?.id;
   const selectCommunity = useSelectCommunity();
-
-  function renderStatus({ id, status }: Membership): ReactElement {
-    if (status === 'suspended') {
-      return <Pill label={t('switcher.suspended')} tone="warning" />;
-    }
-    return id === currentId ? (
-      <Pill label={t('switcher.current')} tone="accent" />
-    ) : (
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
-    );
-  }
 
   return (
     <ListGroup>
       {memberships.map((membership) => (
-        <ListRow
+        <CommunityRow
           key={membership.id}
-          leading={
-            <IconTile
-              icon="home-outline"
-              tone={membership.id === currentId ? 'accent' : 'neutral'}
-            />
-          }
-          title={membership.community.name}
-          subtitle={formatUnitAndRole(membership)}
-          trailing={renderStatus(membership)}
+          membership={membership}
           onPress={() => {
             onSelected?.();
             selectCommunity(membership.communityId);

@@ -56,6 +56,22 @@ describe('CommunitySwitcher', () => {
     expect(screen.getByText('Lakeview · Unit 3')).toBeVisible();
   });
 
+  it('identifies the current community to a screen reader', async () => {
+    await openSwitcher();
+
+    expect(
+      screen.getByRole('button', { name: /current community/ }),
+    ).toHaveTextContent(/Cedar Ridge/);
+  });
+
+  it('marks a suspended membership', async () => {
+    await openSwitcher({ status: 'suspended' });
+
+    expect(screen.getByRole('button', { name: /^Lakeview/ })).toHaveTextContent(
+      /Access suspended/,
+    );
+  });
+
   it('counts pending invites in its label', async () => {
     await openSwitcher({ status: 'invited' });
 

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components';
 import { useAccount, useMembership, useRefreshAccount } from '../../session';
-import { minHeights, spacing } from '../../theme';
+import { maxFontScales, minHeights, spacing } from '../../theme';
 import { CommunityList } from './community-list';
 import { formatUnit } from './format-membership';
 import { InviteList } from './invite-list';
@@ -32,12 +32,15 @@ export function CommunitySwitcher(): ReactElement {
     ({ status }) => status === 'active' || status === 'suspended',
   );
   const invites = memberships.filter(({ status }) => status === 'invited');
-  const pendingInviteCount = invites.filter(
+  const pendingInvites = invites.filter(
     ({ isInviteExpired }) => !isInviteExpired,
-  ).length;
+  );
+  const expiredInvites = invites.filter(
+    ({ isInviteExpired }) => isInviteExpired,
+  );
   const inviteLabel =
-    pendingInviteCount > 0
-      ? t('switcher.inviteCount', { count: pendingInviteCount })
+    pendingInvites.length > 0
+      ? t('switcher.inviteCount', { count: pendingInvites.length })
       : undefined;
   const label = [community.name, formatUnit(unit)].filter(Boolean).join(' · ');
 
@@ -68,7 +71,7 @@ export function CommunitySwitcher(): ReactElement {
           variant="label"
           color="textSecondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.screenTitle}
           style={styles.label}
         >
           {label}
@@ -85,7 +88,7 @@ export function CommunitySwitcher(): ReactElement {
           memberships={joinedMemberships}
           onSelected={closeSheet}
         />
-        <InviteList invites={invites} />
+        <InviteList invites={[...pendingInvites, ...expiredInvites]} />
         <Button
           label={t('switcher.setUp')}
           variant="plain"

@@ -32,10 +32,11 @@ function InviteCard({ invite }: { invite: Membership }): ReactElement {
 
   function renderButton(action: 'accept' | 'decline'): ReactElement {
     const isBusy = response.isPending && response.variables === action;
+    const labelKey = invite.isInviteExpired ? 'dismiss' : action;
     return (
       <Button
-        label={t(`switcher.${action}`)}
-        accessibilityLabel={t(`switcher.${action}Label`, { communityName })}
+        label={t(`switcher.${labelKey}`)}
+        accessibilityLabel={t(`switcher.${labelKey}Label`, { communityName })}
         variant={action === 'accept' ? 'primary' : 'secondary'}
         size="compact"
         isBusy={isBusy}

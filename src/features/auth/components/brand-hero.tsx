@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { Logo, Text } from '../../../components';
-import { spacing, useTheme } from '../../../theme';
+import {
+  maxFontScales,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '../../../theme';
 
 const LOGO_SIZE = 84;
 const GLOW_SIZE = 560;
@@ -13,6 +18,7 @@ const GLOW_OFFSET = (LOGO_SIZE - GLOW_SIZE) / 2;
 export function BrandHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const glowOpacity = isDark ? 0.3 : 0.16;
 
   return (
@@ -45,12 +51,17 @@ export function BrandHero(): ReactElement {
       <Text
         role="heading"
         variant="title"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.screenTitle}
         style={styles.name}
       >
         {t('common:appName')}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.tagline}>
+      <Text
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.screenTitle}
+        style={!isLargeText && styles.tagline}
+      >
         {t('signIn.tagline')}
       </Text>
     </View>

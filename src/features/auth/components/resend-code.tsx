@@ -10,6 +10,8 @@ const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeProps {
   sentAtMs: number;
+  /** Hides the hint for an email that has not arrived. */
+  hasEnteredCode: boolean;
   isBusy: boolean;
   error?: string;
   onResend: () => void;
@@ -18,6 +20,7 @@ interface ResendCodeProps {
 /** A countdown from `sentAtMs`, then the button that sends a new code. */
 export function ResendCode({
   sentAtMs,
+  hasEnteredCode,
   isBusy,
   error,
   onResend,
@@ -57,9 +60,8 @@ export function ResendCode({
           onPress={onResend}
         />
       </View>
-      {error ? (
-        <FieldError message={error} />
-      ) : (
+      <FieldError message={error} />
+      {!error && !hasEnteredCode && (
         <Text variant="caption" color="textSecondary">
           {t('code.spamHint')}
         </Text>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { maxFontScales, spacing } from '../../../theme';
 
 interface StepHeadingProps {
   title: string;
@@ -15,7 +15,11 @@ export function StepHeading({
 }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={maxFontScales.screenTitle}
+      >
         {title}
       </Text>
       <Text color="textSecondary">{children}</Text>

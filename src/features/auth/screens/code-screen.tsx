@@ -66,6 +66,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
       ) : (
         <ResendCode
           sentAtMs={signIn.sentAtMs}
+          hasEnteredCode={Boolean(signIn.code || signIn.codeError)}
           isBusy={signIn.isResending}
           error={signIn.resendError}
           onResend={signIn.resendCode}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../../api';
+import { getErrorMessage, useIsOffline } from '../../../api';
 import {
   Button,
   FormScreen,
@@ -17,6 +17,7 @@ import { nameFormSchema } from '../schemas';
 export function NameScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const session = useSession();
+  const isOffline = useIsOffline();
   const { memberships } = useAccount();
   const updateUser = useUpdateUser();
   const { control, handleSubmit } = useForm({
@@ -43,6 +44,7 @@ export function NameScreen(): ReactElement {
         <Button
           label={t('name.submit')}
           isBusy={updateUser.isPending}
+          isDisabled={isOffline}
           onPress={() => void submitName()}
         />
       }

@@ -16,7 +16,7 @@ import {
   TextButton,
 } from '../../../components';
 import { useAccess, useAccount, useRefreshAccount } from '../../../session';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { CommunityList } from '../../community-switcher/community-list';
 import { InviteList } from '../../community-switcher/invite-list';
 import {
@@ -34,6 +34,7 @@ export function NoAccessScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const refreshAccount = useRefreshAccount();
   const { membership } = useAccess();
   const { user, memberships } = useAccount();
@@ -67,7 +68,9 @@ export function NoAccessScreen(): ReactElement {
         <Section title={t('noAccess.signedInAs')}>
           <ListGroup>
             <ListRow
-              leading={<Avatar name={user.name ?? ''} tone="accent" />}
+              leading={
+                !isLargeText && <Avatar name={user.name ?? ''} tone="accent" />
+              }
               title={user.email}
               subtitle={user.name ?? undefined}
             />

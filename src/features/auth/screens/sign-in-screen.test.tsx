@@ -47,7 +47,7 @@ describe('sign-in with an emailed code', () => {
 
   it.each([
     ['', 'Enter your email address.'],
-    ['dana@', 'Enter an email address like dana@example.org.'],
+    ['dana@', 'Enter an email address like name@example.com.'],
   ])(
     'rejects the address "%s" without a request',
     async (email, expectedError) => {

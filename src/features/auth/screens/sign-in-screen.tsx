@@ -65,6 +65,7 @@ export function SignInScreen(): ReactElement {
       <View style={styles.topSpacer} />
       <BrandHero />
       <View style={styles.form}>
+        <SignInNotice error={requestCode.error ?? browserSignIn.error} />
         <FormTextField
           control={control}
           name="email"
@@ -78,7 +79,6 @@ export function SignInScreen(): ReactElement {
           enterKeyHint="send"
           onSubmitEditing={() => void submitEmail()}
         />
-        <SignInNotice error={requestCode.error ?? browserSignIn.error} />
         <Button
           label={t('signIn.submit')}
           isBusy={requestCode.isPending}

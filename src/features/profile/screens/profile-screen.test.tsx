@@ -47,6 +47,15 @@ describe('ProfileScreen', () => {
     expect(app.api.getRequests('PATCH /me')).toHaveLength(0);
   });
 
+  it('shows a name that was changed on another phone', async () => {
+    const { api } = await renderApp({ url });
+
+    api.state.user.name = 'Dana Park';
+    await advanceTime(61_000);
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Dana Park');
+  });
+
   it('shows the unit as read-only text', async () => {
     await renderApp({ url });
 

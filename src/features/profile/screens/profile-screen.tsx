@@ -21,6 +21,7 @@ import {
   AccountSheets,
 } from '../../auth/components/account-sheets';
 import { SettingsForm } from '../../community/components/settings-form';
+import { RECORD_RESET_OPTIONS } from '../../community/record-form';
 import { profileFormSchema } from '../schemas';
 
 function AccountActions(): ReactElement {
@@ -61,7 +62,8 @@ export function ProfileScreen(): ReactElement {
   const update = useUpdateUser();
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: { name: user.name ?? '', phone: user.phone ?? '' },
+    values: { name: user.name ?? '', phone: user.phone ?? '' },
+    resetOptions: RECORD_RESET_OPTIONS,
   });
 
   return (

@@ -72,7 +72,7 @@ describe('SettingsScreen', () => {
   it("opens the server's privacy page", async () => {
     const { user, services } = await renderApp({ url });
 
-    await user.press(screen.getByRole('button', { name: 'Privacy' }));
+    await user.press(screen.getByRole('button', { name: 'Privacy policy' }));
 
     expect(services.browser.openPage).toHaveBeenCalledWith(
       `${services.apiUrl}/privacy`,

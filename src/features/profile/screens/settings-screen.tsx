@@ -3,17 +3,16 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
+  Icon,
   IconTile,
   ListGroup,
   ListRow,
   ScreenScrollView,
+  Section,
   TabScreen,
-  Text,
-  TextButton,
 } from '../../../components';
 import {
   useCurrentUser,
@@ -58,32 +57,37 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             leading={<IconTile icon="notifications-outline" tone="accent" />}
             title={t('settings.notifications')}
+            subtitle={t('settings.notificationsSummary')}
             hasChevron
             onPress={() => router.push('/settings/notifications')}
           />
           <ListRow
             leading={<IconTile icon="wallet-outline" tone="info" />}
             title={t('settings.wallet')}
+            subtitle={t('settings.walletSummary')}
             hasChevron
             onPress={() => router.push('/settings/wallet')}
           />
         </ListGroup>
         {membership.role === 'manager' && <CommunitySection />}
-        <View style={styles.about}>
-          <TextButton
-            label={t('settings.privacy')}
-            size="compact"
-            onPress={openPrivacyPage}
-          />
-          <Text variant="footnote" color="textSecondary">
-            {t('settings.version', { version: Constants.expoConfig?.version })}
-          </Text>
-        </View>
+        <Section title={t('settings.about')}>
+          <ListGroup>
+            <ListRow
+              leading={<IconTile icon="shield-checkmark-outline" />}
+              title={t('settings.privacy')}
+              accessory={
+                <Icon name="open-outline" size={18} color="textSecondary" />
+              }
+              onPress={openPrivacyPage}
+            />
+            <ListRow
+              leading={<IconTile icon="information-circle-outline" />}
+              title={t('settings.version')}
+              value={Constants.expoConfig?.version}
+            />
+          </ListGroup>
+        </Section>
       </ScreenScrollView>
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  about: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
-});

@@ -158,5 +158,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   flexibleTexts: { flex: 1 },
   error: { paddingBottom: spacing.sm },
-  value: { maxWidth: '60%' },
+  value: { maxWidth: '60%', paddingVertical: spacing.sm },
 }));

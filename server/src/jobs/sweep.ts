@@ -1,5 +1,6 @@
-import { and, eq, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../clock.js';
+import type { Queryable } from '../db/database.js';
 import {
   authorizationCodes,
   controllers,
@@ -31,12 +32,7 @@ export async function runSweep(context: Context): Promise<void> {
 
   await timeOutAbandonedCommands(context);
   await unlockAbandonedJobs(db, addMilliseconds(now, -JOB_LOCK_TIMEOUT_MS));
-  await db
-    .update(guestPasses)
-    .set({ status: 'expired' })
-    .where(
-      and(eq(guestPasses.status, 'active'), lte(guestPasses.expiresAt, now)),
-    );
+  await expireGuestPasses(db, now);
 
   await db
     .delete(openCommands)
@@ -60,4 +56,19 @@ export async function runSweep(context: Context): Promise<void> {
         ),
       ),
     );
+}
+
+/** Skips locked passes: waiting could deadlock with a deletion that locks them in another order. */
+async function expireGuestPasses(db: Queryable, now: Date): Promise<void> {
+  const expiredPassIds = db
+    .select({ id: guestPasses.id })
+    .from(guestPasses)
+    .where(
+      and(eq(guestPasses.status, 'active'), lte(guestPasses.expiresAt, now)),
+    )
+    .for('no key update', { skipLocked: true });
+  await db
+    .update(guestPasses)
+    .set({ status: 'expired' })
+    .where(inArray(guestPasses.id, expiredPassIds));
 }

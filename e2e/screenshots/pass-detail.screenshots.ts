@@ -50,15 +50,15 @@ test('upcoming, scheduled and ended passes', async ({
   await captureThemes(page, 'passes/detail-upcoming', { height: 1000 });
 
   await openPassDetail(page, database, 'Greenleaf crew');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-schedule', { height: 1250 });
 
   await openPassDetail(page, database, 'Mom');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-used-up', { height: 1000 });
 
   await openPassDetail(page, database, 'Pool service');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-expired');
 });
 
@@ -96,16 +96,16 @@ test("a manager's view of a resident's pass", async ({
 }) => {
   await signIn(SEEDED_MANAGER);
   await openPassDetail(page, database, 'Dog walker');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-host-suspended');
 
   await openPassDetail(page, database, 'Window cleaners');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-revoked-by-host', { height: 1000 });
 
   await storeLongestNames(database);
   await openPassDetail(page, database, 'Maria Lopez');
-  await expect(page.getByText('Declined')).toBeVisible();
+  await expect(page.getByText('Declined', { exact: true })).toBeVisible();
   await captureThemes(page, 'passes/detail-longest-names', { height: 1400 });
 });
 
@@ -143,6 +143,7 @@ test('loading, errors and offline', async ({
   await network.disconnect();
   await page.getByRole('button', { name: 'Retry' }).tap();
   await expect(page.getByText(/This code still works/)).toBeVisible();
+  await page.getByText('Cedar Ridge guest pass').scrollIntoViewIfNeeded();
   await captureThemes(page, 'passes/detail-offline', { height: 1000 });
 
   await page.getByRole('button', { name: 'Show the code full screen' }).tap();

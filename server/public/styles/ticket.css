@@ -3,6 +3,7 @@
   overflow-clip-margin: 1px;
   border-radius: 24px;
   break-inside: avoid;
+  print-color-adjust: exact;
 }
 
 .ticket-header {
@@ -10,13 +11,13 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px 12px;
+  gap: 4px 12px;
   padding: 16px;
   border-radius: 23px 23px 0 0;
 }
 
 .ticket-header .label {
-  margin-bottom: 2px;
+  flex-basis: 100%;
   color: inherit;
 }
 
@@ -70,7 +71,8 @@
   position: relative;
   display: flex;
   flex-wrap: wrap;
-  gap: 12px;
+  justify-content: space-between;
+  gap: 12px 8px;
   padding: 16px;
   border-top: 2px dashed var(--border);
 }
@@ -98,20 +100,33 @@
 
 .ticket-details dd {
   margin-top: 2px;
-  font-size: 0.9375rem;
+  font-size: 0.875rem;
   font-weight: 600;
 }
 
 .ticket-details dd + dd {
   margin-top: 0;
-  font-size: 0.875rem;
   font-weight: 400;
-}
-
-.ticket-date {
-  flex: 1 0 6.25rem;
 }
 
 .ticket-schedule {
   flex-basis: 100%;
+}
+
+@media screen {
+  .print-only {
+    display: none;
+  }
+}
+
+/* A printout is read later, so it omits the current status. */
+@media print {
+  :root {
+    --background: #ffffff;
+  }
+
+  .screen-only,
+  .tone-accent .pill {
+    display: none;
+  }
 }

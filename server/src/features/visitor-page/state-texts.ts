@@ -62,7 +62,7 @@ export function getStateTexts({
     },
     exhausted: {
       heading: 'This pass is used up',
-      summary: 'It has no entries left.',
+      summary: 'It has no uses left.',
       statusLabel: 'Used up',
       tone: 'neutral',
       icon: 'ticket',
@@ -94,7 +94,7 @@ export function getStateTexts({
       instruction: {
         ...newPassInstruction,
         title: `Ask ${hostFirstName ?? 'your host'} how to get in`,
-        detail: 'Check with them before you set off',
+        detail: 'Check with them before you head over',
       },
     },
   };

@@ -56,7 +56,7 @@ async function buildPageData(
   { clock, settings }: Context,
   visitorPass: VisitorPass,
 ): Promise<object> {
-  const { pass, community, qrPayload, state } = visitorPass;
+  const { pass, community, qrPayload } = visitorPass;
   const texts = getStateTexts(visitorPass);
   const now = clock.getNow();
   return {
@@ -70,7 +70,7 @@ async function buildPageData(
     },
     communityName: community.name,
     guestName: pass.guestName,
-    expiryLabel: state === 'expired' ? 'Expired' : 'Expires',
+    expiryLabel: pass.expiresAt <= now ? 'Expired' : 'Expires',
     schedule: pass.schedule && formatSchedule(pass.schedule),
     uses: qrPayload ? describeRemainingUses(pass) : describeUsedCount(pass),
     qrCodeSvg:

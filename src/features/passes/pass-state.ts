@@ -6,12 +6,16 @@ export type WeeklySchedule = NonNullable<GuestPass['schedule']>;
 /** The server's status, with `active` split by what a scan would do now. */
 export type PassState = GuestPass['status'] | 'upcoming' | 'paused';
 
+export function isPastExpiry(pass: GuestPass, now: Date): boolean {
+  return now >= new Date(pass.expiresAt);
+}
+
 /** Compares `expiresAt` with `now`, since a cached pass can expire while it is shown. */
 export function getPassState(pass: GuestPass, now: Date): PassState {
   if (pass.status !== 'active') {
     return pass.status;
   }
-  if (now >= new Date(pass.expiresAt)) {
+  if (isPastExpiry(pass, now)) {
     return 'expired';
   }
   if (pass.isHostSuspended) {

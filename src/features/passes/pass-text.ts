@@ -3,15 +3,15 @@ import {
   formatDate,
   formatRelativeDay,
   formatTime,
-  formatTimeWithZone,
   formatWeekday,
   getDayOffset,
 } from '../../time';
 import { formatUnit } from '../community-switcher/format-membership';
-import { getPassState, type GuestPass } from './pass-state';
-import { formatSchedule, formatWeekdays, omitZeroMinutes } from './schedule';
+import { getPassState, type GuestPass, isPastExpiry } from './pass-state';
+import { formatWeekdays } from './schedule';
 
 const MS_PER_MINUTE = 60_000;
+const DAYS_PER_WEEK = 7;
 const EXPIRY_WARNING_MINUTES = 60;
 
 function getRemainingMinutes(pass: GuestPass, now: Date): number {
@@ -42,6 +42,17 @@ function formatNearbyTime(
   });
 }
 
+/** "Tomorrow", "Sat" within a week, otherwise "Jan 22". */
+function formatStartDay(startsAt: string, timeZone: string, now: Date): string {
+  const dayOffset = getDayOffset(startsAt, timeZone, now);
+  if (dayOffset <= 1) {
+    return formatRelativeDay(startsAt, timeZone, now);
+  }
+  return dayOffset < DAYS_PER_WEEK
+    ? formatWeekday(startsAt, timeZone)
+    : formatDate(startsAt, timeZone);
+}
+
 function formatUpcomingWindow(
   { startsAt, expiresAt }: GuestPass,
   timeZone: string,
@@ -53,11 +64,8 @@ function formatUpcomingWindow(
       endDate: formatDate(expiresAt, timeZone),
     });
   }
-  const isNearby = getDayOffset(startsAt, timeZone, now) <= 1;
   return i18n.t('passes:row.timeRange', {
-    day: isNearby
-      ? formatRelativeDay(startsAt, timeZone, now)
-      : formatDate(startsAt, timeZone),
+    day: formatStartDay(startsAt, timeZone, now),
     startTime: formatTime(startsAt, timeZone),
     endTime: formatTime(expiresAt, timeZone),
   });
@@ -78,9 +86,10 @@ export function formatPassSummary(
     });
   }
   if (state === 'exhausted') {
-    return i18n.t('passes:row.exhausted', {
-      date: formatDate(pass.expiresAt, timeZone),
-    });
+    const date = formatDate(pass.expiresAt, timeZone);
+    return isPastExpiry(pass, now)
+      ? i18n.t('passes:row.exhaustedAndExpired', { date })
+      : i18n.t('passes:row.exhausted', { date });
   }
   if (state === 'expired') {
     return i18n.t('passes:row.expired', { time: expiry });
@@ -102,44 +111,4 @@ export function formatPassSummary(
 export function formatHost({ hostName, hostUnit }: GuestPass): string {
   const unit = hostUnit && formatUnit(hostUnit);
   return [hostName, unit].filter(Boolean).join(' · ');
-}
-
-/** "Tue, Jan 12". Never relative: a guest may read it days later. */
-export function formatTicketDate(instant: string, timeZone: string): string {
-  return `${formatWeekday(instant, timeZone)}, ${formatDate(instant, timeZone)}`;
-}
-
-/** "8 AM PST" or "8:30 AM PST" */
-export function formatTicketTime(instant: string, timeZone: string): string {
-  return omitZeroMinutes(formatTimeWithZone(instant, timeZone));
-}
-
-/** The text that accompanies the ticket image. It omits the note, which is private. */
-export function formatShareMessage(
-  pass: GuestPass,
-  community: { name: string; timezone: string },
-): string {
-  const formatInstant = (instant: string): string =>
-    i18n.t('time.dayAndTime', {
-      day: formatTicketDate(instant, community.timezone),
-      time: formatTicketTime(instant, community.timezone),
-    });
-
-  return [
-    i18n.t('passes:share.introduction', {
-      guestName: pass.guestName,
-      communityName: community.name,
-    }),
-    i18n.t('passes:share.validity', {
-      startsAt: formatInstant(pass.startsAt),
-      expiresAt: formatInstant(pass.expiresAt),
-    }),
-    pass.schedule &&
-      i18n.t('passes:share.schedule', {
-        schedule: formatSchedule(pass.schedule),
-      }),
-    i18n.t('passes:share.link', { url: pass.shareUrl }),
-  ]
-    .filter(Boolean)
-    .join('\n');
 }

@@ -2,33 +2,20 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, hasErrorCode } from '../../../api';
 import {
   EmptyState,
   QueryFallback,
   ScreenScrollView,
-  Skeleton,
-  SkeletonBlock,
   StackScreen,
 } from '../../../components';
-import { minHeights, radii, spacing } from '../../../theme';
 import type { GuestPass } from '../pass-state';
+import { PassSkeleton } from './pass-skeleton';
 
 /** True when the server refused the pass, which overrides a cached copy. A malformed id is a validation failure. */
 export function isPassUnavailable(error: unknown): boolean {
   return hasErrorCode(error, 'not_found', 'forbidden', 'validation_failed');
-}
-
-export function PassSkeleton(): ReactElement {
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={400} radius={radii.sheet} />
-      <SkeletonBlock height={minHeights.button} radius={radii.button} />
-      <SkeletonBlock height={66} radius={radii.card} />
-    </Skeleton>
-  );
 }
 
 interface PassFallbackProps {
@@ -74,7 +61,3 @@ export function PassFallback({
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

@@ -81,7 +81,8 @@ export function PassForm({
     if (hasLimitError) {
       return t('form.checkLimits');
     }
-    return saveError ? getErrorMessage(saveError) : undefined;
+    // While offline, the banner already explains the failure.
+    return saveError && !isOffline ? getErrorMessage(saveError) : undefined;
   }
 
   return (
@@ -137,6 +138,7 @@ export function PassForm({
         control={form.control}
         name="note"
         label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
         hint={t('form.noteHint')}
         multiline
       />

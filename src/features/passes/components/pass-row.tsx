@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ListRow, Meter, Text } from '../../../components';
 import { useMembership, useServerNow } from '../../../session';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
+import { preventDateTimeBreaks } from '../line-breaks';
 import { getPassState, type GuestPass, isEndedState } from '../pass-state';
 import { formatHost, formatPassSummary, isExpiringSoon } from '../pass-text';
 
@@ -23,6 +24,7 @@ export function PassRow({
 }: PassRowProps): ReactElement {
   const { t } = useTranslation('passes');
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { community } = useMembership();
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const { guestName, usedCount, maxUses } = pass;
@@ -38,14 +40,14 @@ export function PassRow({
   return (
     <ListRow
       title={guestName}
-      subtitle={summary}
+      subtitle={preventDateTimeBreaks(summary)}
       subtitleColor={isExpiringSoon(pass, now) ? 'warning' : 'textSecondary'}
       footnote={host}
       leading={
         <Avatar name={guestName} tone={isEnded ? 'neutral' : undefined} />
       }
       trailing={
-        <View style={styles.uses}>
+        <View style={isLargeText ? styles.inlineUses : styles.uses}>
           <Text
             variant="captionStrong"
             color={isEnded ? 'textSecondary' : 'text'}
@@ -72,5 +74,6 @@ export function PassRow({
 
 const styles = StyleSheet.create({
   uses: { alignItems: 'flex-end', gap: spacing.xs },
+  inlineUses: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   meter: { width: 44 },
 });

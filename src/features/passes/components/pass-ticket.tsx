@@ -6,6 +6,7 @@ import { Pill, PressableScale, QrCode, Text } from '../../../components';
 import { useMembership } from '../../../session';
 import { createThemedStyles, radii, spacing, type Tone } from '../../../theme';
 import {
+  getPassState,
   type GuestPass,
   isScannableState,
   type PassState,
@@ -27,34 +28,35 @@ const stateTones: Record<PassState, Tone> = {
 
 interface PassTicketProps {
   pass: GuestPass;
-  state: PassState;
+  now: Date;
   onCodePress: () => void;
 }
 
 /** The ticket is also the shared image, so it omits the note and the host's details. */
 export function PassTicket({
   pass,
-  state,
+  now,
   onCodePress,
 }: PassTicketProps): ReactElement {
   const { t } = useTranslation('passes');
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const { community } = useMembership();
+  const state = getPassState(pass, now);
   const hasCode = isScannableState(state);
 
   return (
     <View style={styles.ticket}>
       <View style={[styles.header, hasCode && styles.tintedHeader]}>
-        <View style={styles.titles}>
-          <Text variant="label" color={hasCode ? 'accent' : 'textSecondary'}>
-            {t('ticket.label', { communityName: community.name })}
-          </Text>
-          <Text role="heading" variant="heading">
+        <Text variant="label" color={hasCode ? 'accent' : 'textSecondary'}>
+          {t('ticket.label', { communityName: community.name })}
+        </Text>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading" style={styles.guestName}>
             {pass.guestName}
           </Text>
+          <Pill label={t(`states.${state}`)} tone={stateTones[state]} />
         </View>
-        <Pill label={t(`states.${state}`)} tone={stateTones[state]} />
       </View>
       {hasCode ? (
         <PressableScale
@@ -72,7 +74,7 @@ export function PassTicket({
         <TicketNotice pass={pass} state={state} />
       )}
       <TicketPerforation />
-      <TicketFacts pass={pass} state={state} />
+      <TicketFacts pass={pass} now={now} />
     </View>
   );
 }
@@ -85,11 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
+    gap: 2,
     padding: spacing.lg,
     borderTopLeftRadius: radii.sheet - 1,
     borderTopRightRadius: radii.sheet - 1,
@@ -97,6 +95,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   tintedHeader: { borderBottomWidth: 0, backgroundColor: colors.accentTint },
-  titles: { flexShrink: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  guestName: { flexShrink: 1 },
   code: { alignSelf: 'center', marginTop: spacing.md },
 }));

@@ -10,6 +10,7 @@ import {
   spacing,
   useIsLargeText,
 } from '../../../theme';
+import { preventDateTimeBreaks } from '../line-breaks';
 
 interface PickerRowProps extends Pick<
   DateTimePickerProps,
@@ -56,7 +57,7 @@ export function PickerRow({
         error={error}
         trailing={
           <View
-            style={[styles.controls, !isLargeText && styles.inlineControls]}
+            style={isLargeText ? styles.stackedControls : styles.inlineControls}
           >
             {resetAction && (
               <PressableScale
@@ -80,7 +81,7 @@ export function PickerRow({
                   color={error ? 'danger' : 'text'}
                   align="center"
                 >
-                  {valueText}
+                  {preventDateTimeBreaks(valueText)}
                 </Text>
               </View>
             </PressableScale>
@@ -99,8 +100,16 @@ export function PickerRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  inlineControls: { maxWidth: '76%' },
-  controls: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  inlineControls: {
+    maxWidth: '76%',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  stackedControls: {
+    maxWidth: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+  },
   resetButton: {
     width: minHeights.touchTarget,
     height: minHeights.touchTarget,

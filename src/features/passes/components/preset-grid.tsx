@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, PressableScale, Section, Text } from '../../../components';
 import { useServices } from '../../../services';
@@ -20,6 +20,8 @@ import {
 } from '../form/presets';
 
 const HOURS_PER_DAY = 24;
+/** Below this window width, a card is too narrow for its limits on one line. */
+const MIN_SINGLE_LINE_WIDTH = 385;
 
 interface PresetGridProps {
   values: PassFormValues;
@@ -33,6 +35,7 @@ export function PresetGrid({
   const { t } = useTranslation('passes');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
   const { haptics } = useServices();
   const getServerNow = useGetServerNow();
   const presets = listPresets(useMembership().community);
@@ -53,7 +56,9 @@ export function PresetGrid({
         : t('presets.hours', { count: durationHours });
     const uses =
       maxUses === null ? t('unlimited') : t('useCount', { count: maxUses });
-    return `${duration} · ${hasSchedule ? t('presets.weekly') : uses}`;
+    const separator =
+      isLargeText || width >= MIN_SINGLE_LINE_WIDTH ? ' · ' : '\n';
+    return [duration, hasSchedule ? t('presets.weekly') : uses].join(separator);
   }
 
   function selectPreset(preset: PassPreset): void {

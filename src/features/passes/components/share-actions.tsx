@@ -9,7 +9,7 @@ import { useMembership } from '../../../session';
 import { spacing, useIsLargeText } from '../../../theme';
 import { useTrackUsage } from '../../usage/use-track-usage';
 import type { GuestPass } from '../pass-state';
-import { formatShareMessage } from '../pass-text';
+import { formatShareMessage } from '../ticket-text';
 
 interface ShareActionsProps {
   pass: GuestPass;
@@ -63,36 +63,46 @@ export function ShareActions({
     ? shareMutation.variables
     : undefined;
 
+  const copyLinkProps = {
+    icon: 'link-outline',
+    label: t('share.copyLink'),
+    onPress: () => copyMutation.mutate(),
+  } as const;
+  const shareImageProps = {
+    icon: 'image-outline',
+    label: t('share.shareImage'),
+    isBusy: pendingContent === 'image',
+    isDisabled: pendingContent === 'imageAndLink',
+    onPress: () => shareMutation.mutate('image'),
+  } as const;
+
   return (
-    <View style={styles.actions}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Button
         label={t('share.sharePass')}
         icon="share-outline"
         isBusy={pendingContent === 'imageAndLink'}
         isDisabled={pendingContent === 'image'}
         onPress={() => shareMutation.mutate('imageAndLink')}
-        style={isLargeText ? styles.fullWidthShareButton : styles.shareButton}
+        style={!isLargeText && styles.shareButton}
       />
-      <IconButton
-        variant="square"
-        icon="link-outline"
-        label={t('share.copyLink')}
-        onPress={() => copyMutation.mutate()}
-      />
-      <IconButton
-        variant="square"
-        icon="image-outline"
-        label={t('share.shareImage')}
-        isBusy={pendingContent === 'image'}
-        isDisabled={pendingContent === 'imageAndLink'}
-        onPress={() => shareMutation.mutate('image')}
-      />
+      {isLargeText ? (
+        <>
+          <Button variant="secondary" {...copyLinkProps} />
+          <Button variant="secondary" {...shareImageProps} />
+        </>
+      ) : (
+        <>
+          <IconButton variant="square" {...copyLinkProps} />
+          <IconButton variant="square" {...shareImageProps} />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.sm },
   shareButton: { flex: 1 },
-  fullWidthShareButton: { width: '100%' },
 });

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
 import { useMembership } from '../../../session';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import {
+  getPassState,
   type GuestPass,
+  isPastExpiry,
   isScannableState,
-  type PassState,
 } from '../pass-state';
-import { formatTicketDate, formatTicketTime } from '../pass-text';
 import { formatSchedule } from '../schedule';
+import { formatTicketDate, formatTicketTime } from '../ticket-text';
 
 interface TicketFactProps {
   label: string;
@@ -55,27 +56,30 @@ function UsedCountFact({ pass }: { pass: GuestPass }): ReactElement {
 
 interface TicketFactsProps {
   pass: GuestPass;
-  state: PassState;
+  now: Date;
 }
 
-export function TicketFacts({ pass, state }: TicketFactsProps): ReactElement {
+export function TicketFacts({ pass, now }: TicketFactsProps): ReactElement {
   const { t } = useTranslation('passes');
   const { timezone } = useMembership().community;
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.facts}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <TicketFact
           label={t('ticket.starts')}
           value={formatTicketDate(pass.startsAt, timezone)}
           detail={formatTicketTime(pass.startsAt, timezone)}
         />
         <TicketFact
-          label={t(state === 'expired' ? 'ticket.expired' : 'ticket.expires')}
+          label={t(
+            isPastExpiry(pass, now) ? 'ticket.expired' : 'ticket.expires',
+          )}
           value={formatTicketDate(pass.expiresAt, timezone)}
           detail={formatTicketTime(pass.expiresAt, timezone)}
         />
-        {isScannableState(state) ? (
+        {isScannableState(getPassState(pass, now)) ? (
           <RemainingUsesFact pass={pass} />
         ) : (
           <UsedCountFact pass={pass} />
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  column: { gap: spacing.md },
   fact: { gap: 2 },
 });

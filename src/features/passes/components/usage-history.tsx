@@ -2,17 +2,15 @@ import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../../api';
+import { type Schemas, useIsOffline } from '../../../api';
 import {
   Banner,
   Button,
-  Card,
   IconTile,
   ListGroup,
   ListRow,
   ListSkeleton,
   Section,
-  Text,
 } from '../../../components';
 import { useMembership, useServerNow } from '../../../session';
 import { formatTimestamp } from '../../../time';
@@ -54,10 +52,43 @@ function UsageRow({
   );
 }
 
+function EmptyHistory({
+  reason,
+}: {
+  reason: 'unused' | 'neverUsed' | 'offline';
+}): ReactElement {
+  const { t } = useTranslation('passes');
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={
+          <IconTile
+            icon={
+              reason === 'offline' ? 'cloud-offline-outline' : 'scan-outline'
+            }
+          />
+        }
+        title={t(`history.${reason}.title`)}
+        subtitle={t(`history.${reason}.message`)}
+      />
+    </ListGroup>
+  );
+}
+
+interface UsageHistoryProps {
+  passId: string;
+  isPassEnded: boolean;
+}
+
 /** The scans of one pass, newest first. The event stream keeps them current. */
-export function UsageHistory({ passId }: { passId: string }): ReactElement {
+export function UsageHistory({
+  passId,
+  isPassEnded,
+}: UsageHistoryProps): ReactElement {
   const { t } = useTranslation(['passes', 'common']);
   const now = useServerNow(CLOCK_INTERVAL_MS);
+  const isOffline = useIsOffline();
   const query = useEventList({ passId });
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const events = query.data;
@@ -91,14 +122,11 @@ export function UsageHistory({ passId }: { passId: string }): ReactElement {
         </>
       );
     }
-    if (events || query.isPaused) {
-      return (
-        <Card>
-          <Text variant="caption" color="textSecondary" align="center">
-            {events ? t('history.empty') : t('history.offline')}
-          </Text>
-        </Card>
-      );
+    if (events) {
+      return <EmptyHistory reason={isPassEnded ? 'neverUsed' : 'unused'} />;
+    }
+    if (isOffline) {
+      return <EmptyHistory reason="offline" />;
     }
     return query.isError ? (
       <Banner

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { useApi } from '../../../api';
+import { hasErrorCode, useApi } from '../../../api';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session';
 import { useTrackUsage } from '../../usage/use-track-usage';
@@ -63,6 +63,8 @@ export function useUpdatePass(
   passId: string,
 ): UseMutationResult<GuestPass, Error, PassInput> {
   const api = useApi();
+  const queryClient = useQueryClient();
+  const { communityId } = useMembership();
   const cachePass = useCachePass();
 
   return useMutation({
@@ -72,6 +74,13 @@ export function useUpdatePass(
         body: input,
       }),
     onSuccess: cachePass,
+    onError: (error) => {
+      if (hasErrorCode(error, 'pass_not_editable')) {
+        void queryClient.invalidateQueries({
+          queryKey: getPassKey(communityId, passId),
+        });
+      }
+    },
   });
 }
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { addGuestPass } from '../../../../dev/fake-api/passes';
+import { pressButton } from '../../../../test/press-button';
 import { advanceTime, renderApp } from '../../../../test/render-app';
 
 const url = '/passes/new';
@@ -16,11 +17,6 @@ function toUtc(localTime: string): string {
 
 function enterGuestName(guestName = 'Maria Lopez'): void {
   fireEvent.changeText(screen.getByLabelText('Guest name'), guestName);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
 }
 
 async function pickTime(buttonName: RegExp, instant: string): Promise<void> {
@@ -124,10 +120,18 @@ it('omits startsAt after Start now', async () => {
   await pressButton('Start now');
   await pressButton('Create pass');
 
-  expect(getSentBody(api)).toMatchObject({
-    expiresAt: toUtc('2027-01-13T09:41'),
-  });
   expect(getSentBody(api)).not.toHaveProperty('startsAt');
+});
+
+it('moves the expiry back after Start now', async () => {
+  const { api } = await renderApp({ url });
+  enterGuestName();
+  await pickTime(/^Starts/, toUtc('2027-01-16T16:00'));
+
+  await pressButton('Start now');
+  await pressButton('Create pass');
+
+  expect(getSentBody(api)?.expiresAt).toBe(toUtc('2027-01-13T09:41'));
 });
 
 it("opens the picker in the community's time zone", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api';
 import { addGuestPass } from '../../../../dev/fake-api/passes';
+import { pressButton } from '../../../../test/press-button';
 import { renderApp } from '../../../../test/render-app';
 import type { GuestPass } from '../pass-state';
 
@@ -44,6 +45,23 @@ it('shows the conflict and keeps the input when a scan commits first', async () 
 
   expect(await screen.findByText(/has been used or has ended/)).toBeVisible();
   expect(screen.getByLabelText('Guest name')).toHaveDisplayValue('Maria Reyes');
+});
+
+it('shows the current pass after leaving an edit that lost to a revocation', async () => {
+  const api = new FakeApi();
+  const pass = addGuestPass(api.state);
+  await renderApp({ url: `/passes/${pass.id}`, api });
+  await pressButton('Edit');
+  pass.status = 'revoked';
+  api.failOperation('PATCH /passes/{passId}', {
+    status: 409,
+    errorCode: 'pass_not_editable',
+  });
+
+  await pressButton('Save changes');
+  await pressButton('Back');
+
+  expect(await screen.findByText('This pass was revoked')).toBeVisible();
 });
 
 it('shows no form for a used pass', async () => {

@@ -38,6 +38,15 @@ describe('ticket', () => {
     expect(screen.getByText('6 PM PST')).toBeVisible();
   });
 
+  it('labels a past expiry of a revoked pass Expired', async () => {
+    await renderDetail({
+      status: 'revoked',
+      expiresAt: '2027-01-12T09:00-08:00',
+    });
+
+    expect(screen.getByText('Expired')).toBeVisible();
+  });
+
   it('shows the code of an upcoming pass', async () => {
     await renderDetail({ startsAt: '2027-01-12T16:00-08:00' });
 
@@ -209,6 +218,12 @@ describe('usage history', () => {
     );
 
     expect(await screen.findByText('Too early · Main gate')).toBeVisible();
+  });
+
+  it('reads "Never used" for an ended pass without scans', async () => {
+    await renderDetail({ status: 'revoked' });
+
+    expect(await screen.findByText('Never used')).toBeVisible();
   });
 
   it('shows the scans after the fifth on Show more', async () => {

@@ -48,7 +48,8 @@ function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
   const ticketRef = useRef<View>(null);
   const [isCodeFullScreen, setIsCodeFullScreen] = useState(false);
 
-  const state = getPassState(pass, useServerNow(CLOCK_INTERVAL_MS));
+  const now = useServerNow(CLOCK_INTERVAL_MS);
+  const state = getPassState(pass, now);
   const isEnded = isEndedState(state);
   const hasCode = isScannableState(state);
   const isOwnPass = pass.membershipId === membership.id;
@@ -76,7 +77,7 @@ function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
         <View ref={ticketRef} collapsable={false} style={styles.sharedImage}>
           <PassTicket
             pass={pass}
-            state={state}
+            now={now}
             onCodePress={() => setIsCodeFullScreen(true)}
           />
         </View>
@@ -99,10 +100,10 @@ function PassDetail({ pass }: { pass: GuestPass }): ReactElement {
           </ListGroup>
         )}
         {pass.note !== null && <PassNote note={pass.note} />}
-        {isOwnPass && hasCode && (
+        {isOwnPass && hasCode && pass.usedCount === 0 && (
           <NotificationPromptCard guestName={pass.guestName} />
         )}
-        <UsageHistory passId={pass.id} />
+        <UsageHistory passId={pass.id} isPassEnded={isEnded} />
         {isEnded ? (
           <DeletePassButton pass={pass} />
         ) : (

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../services';
 import { useAccess, useRefreshAccount } from '../../../session';
-import { PassSkeleton } from '../components/pass-fallback';
+import { PassSkeleton } from '../components/pass-skeleton';
 
 function VisitorPageLauncher({ token }: { token: string }): ReactElement {
   const { t } = useTranslation('passes');

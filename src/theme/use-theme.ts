@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -11,18 +11,16 @@ interface Theme {
 const lightTheme: Theme = { isDark: false, colors: lightColors };
 const darkTheme: Theme = { isDark: true, colors: darkColors };
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// One subscription for all components, so that they change theme in the same render.
+const useAppearanceStore = create(() => ({
+  colorScheme: Appearance.getColorScheme(),
+}));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useAppearanceStore.setState({ colorScheme }),
+);
 
-function getSystemTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
-}
-
-// Not useColorScheme: in the preview it resubscribes on each render and misses changes.
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getSystemTheme);
+  return useAppearanceStore().colorScheme === 'dark' ? darkTheme : lightTheme;
 }
 
 /** Builds one style sheet per theme and returns the hook that selects it. */

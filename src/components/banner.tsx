@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radii, spacing, type Tone, tones, useTheme } from '../theme';
+import {
+  radii,
+  spacing,
+  type Tone,
+  tones,
+  useIsLargeText,
+  useTheme,
+} from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TextButton } from './text-button';
@@ -24,23 +31,36 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        isStacked && styles.stackedBanner,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
-      {icon && <Icon name={icon} size={18} color={foreground} />}
-      <Text
-        role={isAlert ? 'alert' : undefined}
-        variant="captionMedium"
-        color={foreground}
-        style={styles.message}
+      <View
+        style={[
+          styles.content,
+          isStacked ? styles.stackedContent : styles.rowContent,
+        ]}
       >
-        {message}
-      </Text>
+        {icon && <Icon name={icon} size={18} color={foreground} />}
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          variant="captionMedium"
+          color={foreground}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
       {action && <TextButton size="compact" color={foreground} {...action} />}
     </View>
   );
@@ -50,9 +70,13 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },
+  stackedBanner: { flexDirection: 'column', alignItems: 'flex-end' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rowContent: { flex: 1 },
+  stackedContent: { alignSelf: 'stretch' },
   message: { flex: 1, paddingVertical: 10 },
 });

@@ -66,7 +66,12 @@ export function FullScreenCode({
         >
           <View style={styles.titles}>
             {subtitle ? (
-              <Text variant="label" color="accent" align="center">
+              <Text
+                variant="label"
+                color="accent"
+                align="center"
+                numberOfLines={2}
+              >
                 {subtitle}
               </Text>
             ) : null}

@@ -56,6 +56,7 @@ export function OptionRow({
         <Text
           variant={isSelected ? 'bodyStrong' : 'body'}
           color={isSelected ? 'accent' : 'text'}
+          numberOfLines={3}
         >
           {label}
         </Text>

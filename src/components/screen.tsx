@@ -172,7 +172,8 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 72,
     flexDirection: 'row',
-    paddingLeft: spacing.sm,
+    // Both ends have the same total padding, which centers the title.
+    paddingHorizontal: spacing.sm,
   },
   headerTitle: { flexShrink: 1, fontSize: 17 },
   headerEnd: {

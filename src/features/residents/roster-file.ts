@@ -14,9 +14,12 @@ export const ROSTER_MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
-/** True when sending the same file again would fail again. */
-export function isFileError(error: unknown): boolean {
-  return hasErrorCode(error, 'unreadable_roster', 'payload_too_large');
+/** True when the request failed for a reason unrelated to the file, so that a retry can succeed. */
+export function isUploadError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    !hasErrorCode(error, 'unreadable_roster', 'payload_too_large')
+  );
 }
 
 export function getPreviewErrorMessage(error: unknown): string {

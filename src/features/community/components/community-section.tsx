@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { getErrorMessage, type Schemas, useIsOffline } from '../../../api';
+import { type Schemas, useIsOffline } from '../../../api';
 import {
   Banner,
   IconTile,
@@ -14,16 +13,14 @@ import {
 } from '../../../components';
 import { useMembership } from '../../../session';
 import { useGates } from '../hooks/use-gates';
+import { useIsRowStacked } from '../hooks/use-is-row-stacked';
 import { useLastSeen } from '../hooks/use-last-seen';
 import { ControllerStatusPill } from './controller-status-pill';
-
-/** In a narrower window, the status pill leaves no room for the gate's name. */
-const MIN_WIDTH_FOR_COLUMNS = 360;
 
 function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const router = useRouter();
-  const { width } = useWindowDimensions();
+  const isStacked = useIsRowStacked(gate.name);
   const lastSeen = useLastSeen(gate.controller);
 
   function getSubtitle(): string {
@@ -41,7 +38,7 @@ function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
       title={gate.name}
       subtitle={getSubtitle()}
       trailing={<ControllerStatusPill controller={gate.controller} />}
-      isStacked={width < MIN_WIDTH_FOR_COLUMNS}
+      isStacked={isStacked}
       hasChevron
       onPress={() => router.push(`/gates/${gate.id}`)}
     />
@@ -84,9 +81,7 @@ export function CommunitySection(): ReactElement {
       {gates.isError && !isOffline && (
         <Banner
           icon="alert-circle-outline"
-          message={t('gate.loadFailed', {
-            reason: getErrorMessage(gates.error),
-          })}
+          message={t('gate.loadFailed')}
           action={{
             label: t('common:retry'),
             onPress: () => void gates.refetch(),

@@ -22,7 +22,7 @@ interface NewGateFormProps {
   defaultName: string;
   onCreated: (gateId: string) => void;
   /** Shown above the fields. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function NewGateForm({

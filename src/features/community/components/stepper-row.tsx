@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 
 import { ListRow, Stepper } from '../../../components';
+import { useIsRowStacked } from '../hooks/use-is-row-stacked';
 
 interface StepperRowProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -24,12 +25,14 @@ export function StepperRow<Values extends FieldValues>({
   range,
 }: StepperRowProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const isStacked = useIsRowStacked(title);
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       error={fieldState.error?.message}
+      isStacked={isStacked}
       trailing={
         <Stepper
           label={title}

@@ -11,7 +11,6 @@ import {
   SearchField,
   Section,
   Sheet,
-  Text,
 } from '../../../components';
 import { useServerNow } from '../../../session';
 import { formatTime } from '../../../time';
@@ -52,12 +51,7 @@ function TimeZoneOptions({
           <OptionRow
             key={id}
             label={name}
-            description={location}
-            trailing={
-              <Text variant="caption" color="textSecondary" isTabular>
-                {formatTime(now, id)}
-              </Text>
-            }
+            description={`${formatTime(now, id)} · ${location}`}
             isSelected={id === value}
             onPress={() => onChange(id)}
           />

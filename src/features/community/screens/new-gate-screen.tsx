@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StepHeading } from '../../auth/components/step-heading';
 import { NewGateForm } from '../components/new-gate-form';
 
 export function NewGateScreen(): ReactElement {
@@ -13,6 +14,10 @@ export function NewGateScreen(): ReactElement {
       header={{ title: t('gate.add') }}
       defaultName=""
       onCreated={(gateId) => router.replace(`/gates/${gateId}/pair`)}
-    />
+    >
+      <StepHeading title={t('gate.new.title')}>
+        {t('gate.new.message')}
+      </StepHeading>
+    </NewGateForm>
   );
 }

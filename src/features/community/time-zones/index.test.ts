@@ -34,6 +34,10 @@ describe('searchTimeZones', () => {
 });
 
 describe('getTimeZoneLabel', () => {
+  it('returns the full name of UTC', () => {
+    expect(getTimeZoneLabel('UTC').name).toBe('Coordinated Universal Time');
+  });
+
   it('labels a zone that is not listed from its id', () => {
     expect(getTimeZoneLabel('Asia/Calcutta')).toEqual({
       name: 'Calcutta',

@@ -1,5 +1,6 @@
 import { IANAZone } from 'luxon';
 
+import { i18n } from '../../../i18n';
 // Hermes has no Intl.supportedValuesOf, so the IANA zones are listed with their CLDR names.
 import namesAndCountries from './names-and-countries.json';
 // A state that spans two zones lists the zone of most of its area first.
@@ -35,9 +36,13 @@ export function getDeviceTimeZone(): string {
 export function getTimeZoneLabel(id: string): TimeZoneLabel {
   const city = id.slice(id.lastIndexOf('/') + 1).replaceAll('_', ' ');
   const [name, country] = namesAndCountriesById[id] ?? [];
-  return name
-    ? { name, location: `${city}, ${country}` }
-    : { name: city, location: id };
+  if (name) {
+    return { name, location: `${city}, ${country}` };
+  }
+  return {
+    name: city === 'UTC' ? i18n.t('community:timeZone.utc') : city,
+    location: id,
+  };
 }
 
 /** Lower-case words without diacritics. */

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Text, useAnnouncement } from '../../../components';
+import { EmptyState, Pill, useAnnouncement } from '../../../components';
+import { spacing } from '../../../theme';
 
 interface ImportResultProps {
   createdCount: number;
@@ -24,10 +26,15 @@ export function ImportResult({
       message={t('import.doneMessage')}
     >
       {skippedCount > 0 && (
-        <Text color="textSecondary" align="center">
-          {t('import.doneSkipped', { count: skippedCount })}
-        </Text>
+        <View style={styles.skippedCount}>
+          <Pill
+            label={t('import.doneSkipped', { count: skippedCount })}
+            tone="neutral"
+          />
+        </View>
       )}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ skippedCount: { marginTop: spacing.sm } });

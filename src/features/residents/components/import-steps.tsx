@@ -51,6 +51,7 @@ export function ImportSteps(props: ImportStepsProps): ReactElement {
               <Button
                 label={t('import.chooseAnotherFile')}
                 variant="secondary"
+                isDisabled={isOffline}
                 onPress={props.onChangeFile}
               />
             )}
@@ -64,7 +65,11 @@ export function ImportSteps(props: ImportStepsProps): ReactElement {
       )}
       {status === 'error' && (
         <ScreenFooter error={getErrorMessage(error)}>
-          <Button label={t('common:retry')} onPress={sendInvites} />
+          <Button
+            label={t('common:retry')}
+            isDisabled={isOffline}
+            onPress={sendInvites}
+          />
         </ScreenFooter>
       )}
       {status === 'success' && (

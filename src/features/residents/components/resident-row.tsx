@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api';
 import { Avatar, ListRow, Pill } from '../../../components';
+import { useIsRowStacked } from '../../community/hooks/use-is-row-stacked';
 import { formatResidentUnit, getDisplayName } from '../format-resident';
 import { ResidentStatusPill } from './resident-status-pill';
 
@@ -21,6 +22,7 @@ export function ResidentRow({
   const router = useRouter();
   const name = getDisplayName(resident);
   const unit = formatResidentUnit(resident.unit);
+  const isStacked = useIsRowStacked(name);
   const { isInviteExpired } = resident;
   const hasStatusPill = resident.status !== impliedStatus && !isInviteExpired;
   const rolePill = resident.role === 'manager' && (
@@ -37,6 +39,7 @@ export function ResidentRow({
       trailing={
         hasStatusPill ? <ResidentStatusPill resident={resident} /> : rolePill
       }
+      isStacked={isStacked}
       hasChevron
       onPress={() => router.push(`/residents/${resident.id}`)}
     />

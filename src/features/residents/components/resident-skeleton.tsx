@@ -18,5 +18,5 @@ export function ResidentSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { alignItems: 'center', gap: spacing.lg },
+  skeleton: { alignItems: 'center', gap: spacing.md },
 });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Schemas } from '../../../api';
+import { type Schemas, useIsOffline } from '../../../api';
 import {
   Banner,
   EmptyState,
@@ -37,6 +37,7 @@ export function RosterPreview({
   onChangeFile,
 }: RosterPreviewProps): ReactElement {
   const { t } = useTranslation('residents');
+  const isOffline = useIsOffline();
   const [group, setGroup] = useState<'new' | 'skipped'>('new');
   const newRows = rows.filter(({ status }) => status === 'new');
   const skippedRows = getSkippedRows(rows);
@@ -70,6 +71,7 @@ export function RosterPreview({
                 <TextButton
                   label={t('import.change')}
                   size="compact"
+                  isDisabled={isOffline}
                   onPress={onChangeFile}
                 />
               }
@@ -92,6 +94,7 @@ export function RosterPreview({
           />
           {group === 'new' && withoutUnitCount > 0 && (
             <Banner
+              icon="home-outline"
               message={t('import.withoutUnit', { count: withoutUnitCount })}
             />
           )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, useIsOffline } from '../../../api';
+import { useIsOffline } from '../../../api';
 import {
   Button,
   EmptyState,
@@ -18,7 +18,7 @@ import { ImportSteps } from '../components/import-steps';
 import { useRosterPreview } from '../hooks/use-roster-preview';
 import {
   getPreviewErrorMessage,
-  isFileError,
+  isUploadError,
   ROSTER_MIME_TYPES,
 } from '../roster-file';
 
@@ -50,6 +50,7 @@ export function ImportScreen(): ReactElement {
     );
   }
 
+  const isRetryable = preview.isError && isUploadError(preview.error);
   const buttonLabels = {
     idle: t('import.chooseFile'),
     pending: t('import.reading'),
@@ -68,31 +69,34 @@ export function ImportScreen(): ReactElement {
           <EmptyState
             icon="alert-circle-outline"
             tone="danger"
-            title={
-              preview.error instanceof ApiError && !isFileError(preview.error)
-                ? t('import.uploadFailedTitle')
-                : t('import.failedTitle')
-            }
+            title={t(
+              isRetryable ? 'import.uploadFailedTitle' : 'import.failedTitle',
+            )}
             message={errorMessage}
             action={
-              isFileError(preview.error)
-                ? undefined
-                : {
-                    label: t('common:retry'),
-                    onPress: () => preview.mutate(preview.variables),
-                  }
+              isRetryable
+                ? { label: t('import.chooseAnotherFile'), onPress: chooseFile }
+                : undefined
             }
           />
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        <Button
-          label={buttonLabels[preview.status]}
-          icon="folder-open-outline"
-          isBusy={preview.isPending}
-          isDisabled={isOffline}
-          onPress={chooseFile}
-        />
+        {isRetryable ? (
+          <Button
+            label={t('common:retry')}
+            isDisabled={isOffline}
+            onPress={() => preview.mutate(preview.variables)}
+          />
+        ) : (
+          <Button
+            label={buttonLabels[preview.status]}
+            icon="folder-open-outline"
+            isBusy={preview.isPending}
+            isDisabled={isOffline}
+            onPress={chooseFile}
+          />
+        )}
       </ScreenFooter>
     </StackScreen>
   );

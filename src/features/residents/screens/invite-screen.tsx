@@ -91,6 +91,7 @@ export function InviteScreen(): ReactElement {
         name="name"
         label={t('form.name')}
         icon="person-outline"
+        placeholder={t('form.namePlaceholder')}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -105,6 +106,7 @@ export function InviteScreen(): ReactElement {
         icon="home-outline"
         placeholder={t('form.unitPlaceholder')}
         autoCapitalize="words"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
       />

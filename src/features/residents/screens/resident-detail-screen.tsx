@@ -52,6 +52,11 @@ export function ResidentDetailScreen(): ReactElement {
 
   return (
     <StackScreen
+      title={t(
+        resident.status === 'invited'
+          ? 'detail.inviteTitle'
+          : 'detail.memberTitle',
+      )}
       action={
         resident.status !== 'removed' && (
           <EditResidentAction resident={resident} />

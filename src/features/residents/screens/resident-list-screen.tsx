@@ -108,7 +108,8 @@ export function ResidentListScreen(): ReactElement {
         // The key resets the scroll position.
         key={`${status} ${search}`}
         // A refresh reloads the counts as well as the rows.
-        query={{ ...list, refetch: invalidateResidents }}
+        onRefresh={invalidateResidents}
+        query={list}
         items={list.data ?? []}
         renderItem={(resident) => (
           <ResidentRow

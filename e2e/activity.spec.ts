@@ -1,26 +1,25 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import pg from 'pg';
 
 import { openLiveActivity } from './actions/activity.js';
 import { addResident } from './harness/community.js';
+import type { TestDatabase } from './harness/database.js';
 import { createGuestPass, expect, getData, test } from './harness/index.js';
 
 function getRow(page: Page, text: string) {
   return page.getByRole('button', { name: text });
 }
 
-async function terminateListenConnection(databaseUrl: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(
-    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = 'gatepost_listener'",
+async function terminateListenConnection(
+  database: TestDatabase,
+): Promise<void> {
+  await database.query(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'gatepost_listener'",
   );
-  await client.end();
 }
 
-/** FlashList recycles rows, so their DOM order differs from their drawn order. */
+/** FlashList recycles rows, so their DOM order differs from their order on screen. */
 function listRowTextsByPosition(
   page: Page,
   text: string,
@@ -79,22 +78,26 @@ test("a resident sees a neighbor's guest without a name when residentsSeeAll is 
   );
 });
 
-test('the list misses no event while the LISTEN connection is cut and restored', async ({
+test('the list misses no event while the LISTEN connection is terminated and restored', async ({
   page,
   signIn,
   resident,
   controller,
   database,
 }) => {
-  const passDuringCut = await createGuestPass(resident, { guestName: 'Maria' });
-  const passAfterCut = await createGuestPass(resident, { guestName: 'Luis' });
+  const passDuringOutage = await createGuestPass(resident, {
+    guestName: 'Maria',
+  });
+  const passAfterOutage = await createGuestPass(resident, {
+    guestName: 'Luis',
+  });
   await signIn(resident);
   await openLiveActivity(page);
 
-  await terminateListenConnection(database.url);
-  await controller.scanCode(passDuringCut.qrPayload);
+  await terminateListenConnection(database);
+  await controller.scanCode(passDuringOutage.qrPayload);
   await expect(getRow(page, 'Maria entered')).toBeVisible();
-  await controller.scanCode(passAfterCut.qrPayload);
+  await controller.scanCode(passAfterOutage.qrPayload);
 
   await expect(getRow(page, 'Luis entered')).toBeVisible();
   await expect(getRow(page, 'entered')).toHaveCount(2);

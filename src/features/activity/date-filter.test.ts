@@ -1,4 +1,8 @@
-import { moveRangeBound, resolveDateRange } from './date-filter';
+import {
+  formatDateRange,
+  moveRangeBound,
+  resolveDateRange,
+} from './date-filter';
 
 // January 11, 11:30 PM in Los Angeles, when it is already January 12 in UTC.
 const now = new Date('2027-01-12T07:30:00Z');
@@ -28,5 +32,18 @@ it.each([
     const range = { fromDate: '2027-01-05', toDate: '2027-01-08' };
 
     expect(moveRangeBound(range, bound, isoDate)).toEqual(expected);
+  },
+);
+
+it.each([
+  ['2027-01-04', '2027-01-04', 'Jan 4, 2027'],
+  ['2027-01-04', '2027-01-10', 'Jan 4 – Jan 10, 2027'],
+  ['2026-12-30', '2027-01-10', 'Dec 30, 2026 – Jan 10, 2027'],
+])(
+  'formatDateRange formats %s through %s as "%s"',
+  (fromDate, toDate, expectedText) => {
+    expect(formatDateRange({ fromDate, toDate }, 'America/Los_Angeles')).toBe(
+      expectedText,
+    );
   },
 );

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-import { toZonedDateTime } from '../../time';
+import { i18n } from '../../i18n';
+import { formatDate, formatDateWithYear, toZonedDateTime } from '../../time';
 
 /** Inclusive calendar days in the community's time zone, as ISO dates. */
 export interface DateRange {
@@ -39,6 +40,28 @@ export function toIsoDate(
 
 export function getStartOfDay(isoDate: string, timeZone: string): Date {
   return DateTime.fromISO(isoDate, { zone: timeZone }).toJSDate();
+}
+
+export function formatIsoDate(isoDate: string, timeZone: string): string {
+  return formatDateWithYear(getStartOfDay(isoDate, timeZone), timeZone);
+}
+
+/** "Jan 4 – Jan 10, 2027". The start has a year only when it differs from the end's. */
+export function formatDateRange(
+  { fromDate, toDate }: DateRange,
+  timeZone: string,
+): string {
+  if (fromDate === toDate) {
+    return formatIsoDate(toDate, timeZone);
+  }
+  const isSameYear =
+    DateTime.fromISO(fromDate).year === DateTime.fromISO(toDate).year;
+  return i18n.t('activity:filters.date.range', {
+    from: isSameYear
+      ? formatDate(getStartOfDay(fromDate, timeZone), timeZone)
+      : formatIsoDate(fromDate, timeZone),
+    to: formatIsoDate(toDate, timeZone),
+  });
 }
 
 export function resolveDateRange(

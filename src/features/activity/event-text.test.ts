@@ -1,5 +1,5 @@
 import { createEvent } from '../../../dev/fake-api/activity';
-import { describeEvent, describeReason } from './event-text';
+import { describeEvent, describeEventRow, describeReason } from './event-text';
 
 const OTHER = { isOwn: false, actorName: 'Sam Patel', unit: '22' };
 const REDACTED = { isOwn: false, actorName: null, unit: null };
@@ -70,6 +70,31 @@ it.each(["O'Neil & <Sons>", '{{name}}', '$t(title)'])(
     expect(describeEvent(event).title).toBe(`${guestName} entered`);
   },
 );
+
+it.each([
+  ['24 characters', 'a'.repeat(24), `${'a'.repeat(24)} entered`],
+  ['25 characters', 'a'.repeat(25), `${'a'.repeat(23)}… entered`],
+  ['25 surrogate pairs', '𠮷'.repeat(25), `${'𠮷'.repeat(23)}… entered`],
+])(
+  'describeEventRow limits a guest name of %s to 24 code points',
+  (_length, guestName, expectedTitle) => {
+    const event = createEvent({ type: 'guest_scan', guestName });
+
+    expect(describeEventRow(event).title).toBe(expectedTitle);
+  },
+);
+
+it('describeEventRow truncates the unit and the gate name separately', () => {
+  const event = createEvent({
+    ...OTHER,
+    unit: '1200 Old Orchard Lane, Building C',
+    gateName: 'Service entrance on Mill Road',
+  });
+
+  expect(describeEventRow(event).subtitle).toBe(
+    '1200 Old Orchard Lane,… · Service entrance on Mil…',
+  );
+});
 
 it.each([
   ['exhausted', 'Pass used up'],

@@ -4,6 +4,8 @@ import type { GateEvent } from './gate-event';
 
 const t = i18n.getFixedT('en', 'activity');
 
+const MAX_ROW_NAME_LENGTH = 24;
+
 type ReasonTexts = Partial<
   Record<string, { label: string; explanation: string }>
 >;
@@ -94,7 +96,7 @@ function describeFailure(event: GateEvent): EventText {
   };
 }
 
-/** Returns the texts of an event's row. A name is null when it is redacted or its account is deleted. */
+/** Returns the texts for the event's viewer. A name is null when it is redacted or its account is deleted. */
 export function describeEvent(event: GateEvent): EventText {
   switch (event.type) {
     case 'app_open':
@@ -115,4 +117,29 @@ export function describeEvent(event: GateEvent): EventText {
         summary: t('events.manual.method'),
       };
   }
+}
+
+function truncateName(name: string): string {
+  const codePoints = [...name];
+  return codePoints.length > MAX_ROW_NAME_LENGTH
+    ? `${codePoints
+        .slice(0, MAX_ROW_NAME_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
+}
+
+/** Truncates each long name, since truncating the line would remove its verb or its gate. */
+export function describeEventRow(event: GateEvent): {
+  title: string;
+  subtitle: string;
+} {
+  const { actorName, guestName, unit, gateName } = event;
+  const { title, summary } = describeEvent({
+    ...event,
+    actorName: actorName && truncateName(actorName),
+    guestName: guestName && truncateName(guestName),
+    unit: unit && truncateName(unit),
+  });
+  return { title, subtitle: `${summary} · ${truncateName(gateName)}` };
 }

@@ -1,10 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatDateWithYear } from '../../time';
-import {
-  type DateFilter,
-  getStartOfDay,
-  resolveDateRange,
-} from './date-filter';
+import { type DateFilter, resolveDateRange } from './date-filter';
 import type { EventFilters, EventType } from './gate-event';
 
 const t = i18n.getFixedT('en', 'activity');
@@ -48,10 +43,6 @@ export function toEventFilters(
     type,
     membershipId: member?.id,
   };
-}
-
-export function formatIsoDate(isoDate: string, timeZone: string): string {
-  return formatDateWithYear(getStartOfDay(isoDate, timeZone), timeZone);
 }
 
 export function getFilterLabels({

@@ -5,14 +5,21 @@ import { View } from 'react-native';
 import { Icon, PressableScale, Text } from '../../../components';
 import { useServices } from '../../../services';
 import { useGetServerNow, useMembership } from '../../../session';
-import { createThemedStyles, minHeights, radii, spacing } from '../../../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  minHeights,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../../theme';
 import {
   type DateRange,
+  formatIsoDate,
   getStartOfDay,
   moveRangeBound,
   toIsoDate,
 } from '../date-filter';
-import { formatIsoDate } from '../filter-selection';
 
 const BOUNDS = ['fromDate', 'toDate'] as const;
 
@@ -27,6 +34,7 @@ export function DateRangeFields({
 }: DateRangeFieldsProps): ReactElement {
   const { t } = useTranslation('activity');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { DateTimePicker } = useServices();
   const { timezone } = useMembership().community;
   const getServerNow = useGetServerNow();
@@ -45,12 +53,23 @@ export function DateRangeFields({
             style={styles.field}
           >
             <View style={styles.texts}>
-              <Text variant="footnote" color="textSecondary">
+              <Text
+                variant="footnote"
+                maxFontSizeMultiplier={maxFontScales.control}
+                color="textSecondary"
+              >
                 {name}
               </Text>
-              <Text variant="captionStrong">{value}</Text>
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={maxFontScales.control}
+              >
+                {value}
+              </Text>
             </View>
-            <Icon name="calendar-outline" size={18} color="textSecondary" />
+            {!isLargeText && (
+              <Icon name="calendar-outline" size={18} color="textSecondary" />
+            )}
           </PressableScale>
         );
       })}

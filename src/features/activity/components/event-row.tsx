@@ -6,7 +6,7 @@ import { IconTile, ListRow } from '../../../components';
 import { useMembership } from '../../../session';
 import { useIsLargeText } from '../../../theme';
 import { formatDate, formatTime } from '../../../time';
-import { describeEvent } from '../event-text';
+import { describeEventRow } from '../event-text';
 import { eventIcons, type GateEvent } from '../gate-event';
 import { useStartOfToday } from '../hooks/use-start-of-today';
 
@@ -30,7 +30,7 @@ export const EventRow = memo(function EventRow({
   const isLargeText = useIsLargeText();
   const hasTimeColumn = width >= MIN_TIME_COLUMN_WINDOW_WIDTH && !isLargeText;
 
-  const { title, summary } = describeEvent(event);
+  const { title, subtitle } = describeEventRow(event);
   const timeText = formatTime(event.at, timezone);
   const timeParts = dateText ? [dateText, timeText] : [timeText];
 
@@ -38,7 +38,7 @@ export const EventRow = memo(function EventRow({
     <ListRow
       leading={<IconTile {...eventIcons[event.type]} />}
       title={title}
-      subtitle={`${summary} · ${event.gateName}`}
+      subtitle={subtitle}
       value={hasTimeColumn ? timeParts.join('\n') : undefined}
       footnote={hasTimeColumn ? undefined : timeParts.join(', ')}
       onPress={() => router.push(`/events/${event.id}`)}

@@ -12,10 +12,10 @@ import {
   Text,
 } from '../../../components';
 import { useMembership } from '../../../session';
+import { formatDateRange } from '../date-filter';
 import {
   FILTER_NAMES,
   type FilterSelection,
-  formatIsoDate,
   getFilterLabels,
 } from '../filter-selection';
 import type { EventFilters } from '../gate-event';
@@ -39,10 +39,7 @@ function ExportForm({
   );
   const labels = getFilterLabels(selection);
   if (typeof selection.date === 'object') {
-    labels.date = t('filters.date.range', {
-      from: formatIsoDate(selection.date.fromDate, timezone),
-      to: formatIsoDate(selection.date.toDate, timezone),
-    });
+    labels.date = formatDateRange(selection.date, timezone);
   }
 
   return (

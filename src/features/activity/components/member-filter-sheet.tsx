@@ -46,6 +46,7 @@ function MemberOptions({
         icon="search-outline"
         tone="neutral"
         title={t('filters.member.noMatch')}
+        message={t('filters.member.noMatchMessage')}
       />
     );
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../../api';
 import { Pill } from '../../../components';
@@ -18,6 +19,13 @@ export function StreamStatusPill(): ReactElement | null {
   const status = useStreamStatus();
 
   return useIsOffline() ? null : (
-    <Pill label={t(`streamStatus.${status}`)} tone={statusTones[status]} />
+    <View style={styles.row}>
+      <Pill label={t(`streamStatus.${status}`)} tone={statusTones[status]} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the pill at the width of its label inside a column.
+  row: { flexDirection: 'row' },
+});

@@ -4,7 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { useApi, usePagedQuery } from '../../../api';
+import { useApi, useIsOffline, usePagedQuery } from '../../../api';
 import { useMembership } from '../../../session';
 import type { EventFilters, GateEvent } from '../gate-event';
 import { eventKeys } from '../query-keys';
@@ -15,20 +15,32 @@ export function useEventList(
   filters: EventFilters = {},
 ): UseInfiniteQueryResult<GateEvent[]> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const queryKey = eventKeys.list(useMembership().communityId, filters);
+  const { communityId } = useMembership();
 
-  const query = usePagedQuery({
-    queryKey,
+  return usePagedQuery({
+    queryKey: eventKeys.list(communityId, filters),
     fetchPage: (cursor, signal) =>
       api.get('/events', { params: { query: { ...filters, cursor } }, signal }),
     // Structural sharing compares by index, so one inserted event would copy all later ones.
     structuralSharing: false,
   });
+}
 
-  // A refetch requests every loaded page in sequence. The controls that call
-  // this one are at the top of the list, where only the first page is visible.
-  function refetchFirstPage(): ReturnType<typeof query.refetch> {
+/**
+ * Returns the list's pull-to-refresh handler. A refetch requests every loaded
+ * page in sequence, so it first discards all pages but the first.
+ */
+export function useRefreshEventList(
+  filters: EventFilters,
+): () => Promise<void> {
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const queryKey = eventKeys.list(useMembership().communityId, filters);
+
+  return async () => {
+    if (isOffline) {
+      return;
+    }
     queryClient.setQueryData<InfiniteData<EventPage>>(
       queryKey,
       (list) =>
@@ -37,8 +49,6 @@ export function useEventList(
           pageParams: list.pageParams.slice(0, 1),
         },
     );
-    return query.refetch();
-  }
-
-  return { ...query, refetch: refetchFirstPage };
+    await queryClient.refetchQueries({ queryKey, exact: true });
+  };
 }

@@ -92,7 +92,7 @@ describe('the list', () => {
     );
   });
 
-  it('discards the later pages on pull to refresh, so that it requests one', async () => {
+  it('discards all pages but the first on pull to refresh', async () => {
     const api = createApi(Array.from({ length: 51 }, () => createEvent()));
     await renderApp({ url, api });
     await loadNextPage();
@@ -102,6 +102,18 @@ describe('the list', () => {
     await advanceTime(10);
 
     expect(screen.getAllByText('You opened the gate')).toHaveLength(50);
+  });
+
+  it('keeps the later pages on pull to refresh while offline', async () => {
+    const api = createApi(Array.from({ length: 51 }, () => createEvent()));
+    const { services } = await renderApp({ url, api });
+    await loadNextPage();
+    act(() => services.network.setConnected(false));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime(10);
+
+    expect(screen.getAllByText('You opened the gate')).toHaveLength(51);
   });
 
   it('does not render a row again when a page is added', async () => {

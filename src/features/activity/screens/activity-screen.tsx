@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, TabScreen } from '../../../components';
 import { useMembership } from '../../../session';
+import { useIsLargeText } from '../../../theme';
 import { EventRow } from '../components/event-row';
 import { ExportButton } from '../components/export-button';
 import { FilterBar } from '../components/filter-bar';
@@ -13,16 +14,19 @@ import {
   hasActiveFilter,
   toEventFilters,
 } from '../filter-selection';
-import { useEventList } from '../hooks/use-event-list';
+import { useEventList, useRefreshEventList } from '../hooks/use-event-list';
 import { useStartOfToday } from '../hooks/use-start-of-today';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation('activity');
   const { role, community } = useMembership();
+  // At large text, the status pill does not fit beside the title.
+  const isLargeText = useIsLargeText();
   const today = useStartOfToday();
   const [selection, setSelection] = useState<FilterSelection>({});
   const filters = toEventFilters(selection, community.timezone, today);
   const query = useEventList(filters);
+  const refreshList = useRefreshEventList(filters);
   const events = query.data ?? [];
   const formatDayTitle = useMemo(
     () => createDayTitleFormatter(community.timezone, today),
@@ -50,7 +54,7 @@ export function ActivityScreen(): ReactElement {
       title={t('title')}
       actions={
         <>
-          <StreamStatusPill />
+          {!isLargeText && <StreamStatusPill />}
           {role === 'manager' && (
             <ExportButton
               selection={selection}
@@ -60,7 +64,12 @@ export function ActivityScreen(): ReactElement {
           )}
         </>
       }
-      controls={<FilterBar selection={selection} onChange={setSelection} />}
+      controls={
+        <>
+          {isLargeText && <StreamStatusPill />}
+          <FilterBar selection={selection} onChange={setSelection} />
+        </>
+      }
     >
       <PagedList
         // The key resets the scroll position when the filters change.
@@ -70,6 +79,7 @@ export function ActivityScreen(): ReactElement {
         renderItem={(event) => <EventRow event={event} />}
         getSectionTitle={formatDayTitle}
         emptyState={emptyState}
+        onRefresh={refreshList}
       />
     </TabScreen>
   );

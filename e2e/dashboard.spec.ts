@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
+import type { SimulatedController } from '../controller/dev/simulated-controller.js';
 import { getOpenButton, readResidentCode } from './actions/dashboard.js';
+import type { TestMember } from './harness/community.js';
 import { decodeQrCode, expect, getData, test } from './harness/index.js';
 
 // Playwright does not compile the app's modules, which are outside this ESM package.
@@ -23,7 +25,43 @@ async function relaunchOffline(page: Page, serverUrl: string): Promise<void> {
   await expect(page.getByText(/^Offline ·/)).toBeVisible();
 }
 
+/** Scans one code for each new secret, in sequence, since a new secret invalidates the previous one. */
+async function scanWithNewSecrets(
+  resident: TestMember,
+  controller: SimulatedController,
+  secretCount: number,
+): Promise<string[]> {
+  const results: string[] = [];
+  while (results.length < secretCount) {
+    const { membershipId, secret } = await getData(
+      resident.api.POST('/me/resident-pass/regenerate'),
+    );
+    const totp = computeTotp(secret, Math.floor(Date.now() / TOTP_STEP_MS));
+    const scan = await controller.scanCode(`R.${membershipId}.${totp}`);
+    results.push(scan.result);
+  }
+  return results;
+}
+
 test.describe('Open gate', () => {
+  test('works again when the connection returns', async ({
+    page,
+    signIn,
+    network,
+    resident,
+    controller,
+  }) => {
+    await signIn(resident);
+    await expect(getOpenButton(page)).toBeEnabled();
+    const reconnect = await network.disconnect();
+    await expect(getOpenButton(page)).toBeDisabled();
+
+    await reconnect();
+    await getOpenButton(page).click();
+
+    await expect.poll(() => controller.relayClosureCount).toBe(1);
+  });
+
   test('closes the relay and adds the event to Recent activity', async ({
     page,
     signIn,
@@ -133,18 +171,7 @@ test.describe('personal code', () => {
     resident,
     controller,
   }) => {
-    async function scanWithNewSecret(): Promise<string> {
-      const { membershipId, secret } = await getData(
-        resident.api.POST('/me/resident-pass/regenerate'),
-      );
-      const step = Math.floor(Date.now() / TOTP_STEP_MS);
-      const totp = computeTotp(secret, step);
-      return (await controller.scanCode(`R.${membershipId}.${totp}`)).result;
-    }
-
-    // Sequential, because each new secret invalidates the previous one.
-    const results: string[] = [];
-    while (results.length < 25) results.push(await scanWithNewSecret());
+    const results = await scanWithNewSecrets(resident, controller, 25);
 
     expect(results).toEqual(Array(25).fill('opened'));
   });

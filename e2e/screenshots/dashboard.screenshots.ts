@@ -14,7 +14,6 @@ import {
 const OPEN_OPERATION = 'POST /gates/*/open';
 const FULL_HEIGHT = { height: 1300 };
 const OPEN_FAILURES = [
-  { status: 503, errorCode: 'controller_offline', text: 'controller offline' },
   { status: 504, errorCode: 'command_timed_out', text: "didn't respond" },
   { status: 502, errorCode: 'command_failed', text: "couldn't open" },
   { status: 409, errorCode: 'request_expired', text: 'arrived too late' },
@@ -165,10 +164,15 @@ test("a resident's gates", async ({
   await waitForText(page, 'lost its connection');
   await captureThemes(page, 'dashboard/home-gate-offline');
 
+  await getOpenButton(page).tap();
+  await waitForText(page, 'Gate controller offline');
+  await captureThemes(page, 'dashboard/home-controller-offline');
+
   await database.query(`
     DELETE FROM gates WHERE name = 'North gate';
     DELETE FROM controllers;
   `);
+  await page.reload();
   await waitForText(page, "hasn't connected this gate");
   await captureThemes(page, 'dashboard/home-one-gate-unpaired');
 

@@ -159,6 +159,27 @@ describe('Open gate', () => {
     expect(screen.getByText('Hold this up to the scanner')).toBeOnTheScreen();
   });
 
+  it('says that the open is unconfirmed when no response arrives', async () => {
+    const { api } = await renderApp();
+    api.delayOperation(OPEN_OPERATION, 60_000);
+    await pressButton('Open gate, Main gate');
+
+    await advanceTime(15_000);
+
+    expect(
+      screen.getByText("Couldn't confirm that it opened"),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows no cooldown countdown after the request finds the phone offline', async () => {
+    const { api } = await renderApp();
+    api.isReachable = false;
+
+    await pressButton('Open gate, Main gate');
+
+    expect(screen.queryByText(/^Ready again/)).toBeNull();
+  });
+
   it('removes the advice 30 s after a failure', async () => {
     const { api } = await renderApp();
     api.failOperation(OPEN_OPERATION, {

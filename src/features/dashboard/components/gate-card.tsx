@@ -13,7 +13,13 @@ import {
   Text,
 } from '../../../components';
 import { useMembership } from '../../../session';
-import { minHeights, radii, spacing } from '../../../theme';
+import {
+  maxFontScales,
+  minHeights,
+  radii,
+  spacing,
+  useIsLargeText,
+} from '../../../theme';
 import { ControllerStatusPill } from '../../community/components/controller-status-pill';
 import { useGates } from '../../community/hooks/use-gates';
 import { useOpenGate } from '../hooks/use-open-gate';
@@ -30,6 +36,7 @@ export function GateCard({
 }): ReactElement {
   const { t } = useTranslation('dashboard');
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const gatesQuery = useGates();
   const gates = gatesQuery.data;
   const [gate, selectGate] = useSelectedGate(gates);
@@ -50,13 +57,13 @@ export function GateCard({
 
   // A result keeps its own gate's name when the user selects another gate.
   const buttonGate = phase === 'idle' ? gate : (requestedGate ?? gate);
-  // The server's rate limit can be longer than the cooldown.
+  // Being offline or rate limited can last longer than the cooldown.
   const isCountdownShown =
-    cooldownSeconds > 0 && !hasErrorCode(error, 'rate_limited');
+    cooldownSeconds > 0 && !isOffline && !hasErrorCode(error, 'rate_limited');
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, isLargeText && styles.largeTextHeader]}>
         <GatePicker gates={gates} selectedGate={gate} onSelect={selectGate} />
         <ControllerStatusPill controller={gate.controller} />
       </View>
@@ -74,6 +81,7 @@ export function GateCard({
             color="textSecondary"
             align="center"
             isTabular
+            maxFontSizeMultiplier={maxFontScales.control}
           >
             {t('open.cooldown', { seconds: cooldownSeconds })}
           </Text>
@@ -138,6 +146,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     zIndex: 1,
   },
-  cooldown: { minHeight: 26, paddingTop: 2 },
+  largeTextHeader: { marginTop: spacing.xs, marginBottom: 0 },
+  cooldown: { minHeight: 26, paddingTop: 2, paddingBottom: spacing.sm },
   skeletonButton: { alignItems: 'center', paddingVertical: HALO_WIDTH },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../../api';
 import { Icon, OptionSheet, PressableScale, Text } from '../../../components';
-import { minHeights, spacing } from '../../../theme';
+import { maxFontScales, minHeights, spacing } from '../../../theme';
 import { ControllerStatusPill } from '../../community/components/controller-status-pill';
 
 interface GatePickerProps {
@@ -22,7 +22,12 @@ export function GatePicker({
   const { t } = useTranslation('dashboard');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const gateName = (
-    <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+    <Text
+      variant="bodyStrong"
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.control}
+      style={styles.name}
+    >
       {selectedGate.name}
     </Text>
   );

@@ -16,6 +16,7 @@ import { ButtonHalo, HALO_WIDTH, RING_WIDTH } from './button-halo';
 import { ProgressArc } from './progress-arc';
 
 export const OPEN_BUTTON_SIZE = 148;
+const ICON_SIZE = 34;
 /** The button and its labels scale together, up to the width of a small phone. */
 const MAX_FONT_SCALE = 1.35;
 
@@ -93,8 +94,8 @@ export function OpenGateButton(props: OpenGateButtonProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
   const fontScale = useFontScale();
-  const size =
-    OPEN_BUTTON_SIZE * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const scale = Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const size = OPEN_BUTTON_SIZE * scale;
   const appearance = getAppearance(props);
   const [topColor, bottomColor] = appearance.fill;
   const stateLabel = t(`open.${phase}`);
@@ -133,7 +134,11 @@ export function OpenGateButton(props: OpenGateButtonProps): ReactElement {
           </Defs>
           <Circle cx={size / 2} cy={size / 2} r={size / 2} fill="url(#fill)" />
         </Svg>
-        <Icon name={appearance.icon} size={34} color={appearance.label} />
+        <Icon
+          name={appearance.icon}
+          size={ICON_SIZE * scale}
+          color={appearance.label}
+        />
         <Text {...labelProps} variant="heading" style={styles.stateLabel}>
           {stateLabel}
         </Text>

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../../api';
+import { getErrorMessage, useIsOffline } from '../../../api';
 import {
   IconTile,
   ListGroup,
@@ -35,7 +35,8 @@ export function RecentActivity(): ReactElement {
 
 function RecentEvents(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
-  const { data: events, isPaused, isLoading, error, refetch } = useEventList();
+  const isOffline = useIsOffline();
+  const { data: events, isLoading, error, refetch } = useEventList();
 
   if (isLoading) {
     return <ListSkeleton rowCount={3} />;
@@ -53,17 +54,17 @@ function RecentEvents(): ReactElement {
           subtitle={t('recent.emptyMessage')}
         />
       )}
-      {!events && isPaused && (
+      {!events && isOffline && (
         <ListRow
           leading={<IconTile icon="cloud-offline-outline" tone="warning" />}
           title={t('common:offlineTitle')}
           subtitle={t('common:offlineMessage')}
         />
       )}
-      {!events && !isPaused && (
+      {!events && !isOffline && (
         <ListRow
           leading={<IconTile icon="alert-circle-outline" tone="danger" />}
-          title={t('common:loadFailed')}
+          title={t('recent.loadFailed')}
           subtitle={getErrorMessage(error)}
           trailing={
             <TextButton

@@ -36,8 +36,13 @@ export function ResidentPassCard(props: FullScreenProps): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon="qr-code-outline" tone="warning" />}
-        title={t('pass.title')}
+        leading={
+          <IconTile
+            icon="qr-code-outline"
+            tone={isOffline ? 'warning' : 'danger'}
+          />
+        }
+        title={t(isOffline ? 'pass.title' : 'pass.loadFailed')}
         subtitle={
           isOffline ? t('pass.needsConnection') : getErrorMessage(error)
         }

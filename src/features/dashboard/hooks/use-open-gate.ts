@@ -79,6 +79,14 @@ export function useOpenGate(): OpenGateState {
   const settledAtMs = attempt?.result?.settledAtMs;
   const [nowMs, setNowMs] = useState(0);
 
+  function getResultTitle(error: Error | null): string {
+    if (!error) {
+      return t('open.opened');
+    }
+    // The general message for these errors asks for a retry, although the gate may be open.
+    return isUnanswered(error) ? t('open.unconfirmed') : getErrorMessage(error);
+  }
+
   const mutationKey = [communityId, 'openGate'];
   const { mutate } = useMutation({
     mutationKey,
@@ -93,7 +101,7 @@ export function useOpenGate(): OpenGateState {
       haptics.play(error ? 'error' : 'success');
       showToast({
         tone: error ? 'danger' : 'success',
-        title: error ? getErrorMessage(error) : t('open.opened'),
+        title: getResultTitle(error),
         message: gate.name,
       });
       // A failure can mean that the controller's status has changed.

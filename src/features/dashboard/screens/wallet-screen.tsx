@@ -26,22 +26,6 @@ export function WalletScreen(): ReactElement {
     <StackScreen title={t('wallet.title')} offlineDetail={t('offlineDetail')}>
       <ScreenScrollView>
         <WalletPassPreview />
-        {isConfigured ? (
-          <Button
-            label={t(`wallet.addTo.${WALLET_PLATFORM}`)}
-            icon="wallet-outline"
-            variant="secondary"
-            isBusy={isAdding}
-            isDisabled={isOffline}
-            onPress={addToWallet}
-          />
-        ) : (
-          <Banner
-            tone="info"
-            icon="information-circle-outline"
-            message={t('wallet.notConfigured')}
-          />
-        )}
         <ListGroup>
           <ListRow
             leading={<IconTile icon="flash-outline" tone="accent" />}
@@ -54,6 +38,21 @@ export function WalletScreen(): ReactElement {
             subtitle={t('wallet.privateMessage')}
           />
         </ListGroup>
+        {isConfigured ? (
+          <Button
+            label={t(`wallet.addTo.${WALLET_PLATFORM}`)}
+            icon="wallet-outline"
+            isBusy={isAdding}
+            isDisabled={isOffline}
+            onPress={addToWallet}
+          />
+        ) : (
+          <Banner
+            tone="info"
+            icon="information-circle-outline"
+            message={t('wallet.notConfigured')}
+          />
+        )}
         <RegenerateSection />
       </ScreenScrollView>
     </StackScreen>

@@ -32,15 +32,15 @@ test('permission granted', async ({ page, signIn, network }) => {
   await captureThemes(page, 'notifications/settings-test-failed');
   await restoreRequests();
 
+  await testButton.tap();
+  await expect(page.getByText(/^Sent\./)).toBeVisible();
+  await captureThemes(page, 'notifications/settings-test-sent');
+
   await network.failRequests('PUT /me/notification-preferences');
   await page.reload();
   await page.getByRole('switch', { name: 'I open the gate' }).tap();
   await expect(page.getByText("That change wasn't saved")).toBeVisible();
   await captureThemes(page, 'notifications/settings-save-failed');
-
-  await testButton.tap();
-  await expect(page.getByText(/^Sent\./)).toBeVisible();
-  await captureThemes(page, 'notifications/settings-test-sent');
 
   await network.disconnect();
   await page.reload();

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, type IconName, IconTile, Text } from '../../../components';
-import { spacing, type Tone } from '../../../theme';
+import { spacing, type Tone, useIsLargeText } from '../../../theme';
 
 interface NoticeCardProps {
   icon: IconName;
@@ -20,9 +20,11 @@ export function NoticeCard({
   message,
   children,
 }: NoticeCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isLargeText && styles.columns]}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
           <Text role="heading" variant="bodyStrong">
@@ -40,6 +42,7 @@ export function NoticeCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  header: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  header: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  texts: { flexShrink: 1, gap: 2 },
 });

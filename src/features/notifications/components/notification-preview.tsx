@@ -38,6 +38,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
+  // When the two do not fit on one line, the label wraps above the title.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
 }));

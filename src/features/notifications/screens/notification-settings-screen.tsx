@@ -9,6 +9,7 @@ import {
 import { AvailabilityNotice } from '../components/availability-notice';
 import { NotificationPreview } from '../components/notification-preview';
 import { PreferenceSwitches } from '../components/preference-switches';
+import { SettingsSkeleton } from '../components/settings-skeleton';
 import { TestNotificationButton } from '../components/test-notification-button';
 import { useNotificationPreferences } from '../hooks/use-notification-preferences';
 import { usePushAvailability } from '../hooks/use-push-availability';
@@ -35,7 +36,10 @@ export function NotificationSettingsScreen(): ReactElement {
             {availability === 'granted' && <TestNotificationButton />}
           </>
         ) : (
-          <QueryFallback query={preferencesQuery} />
+          <QueryFallback
+            query={preferencesQuery}
+            skeleton={<SettingsSkeleton />}
+          />
         )}
       </ScreenScrollView>
     </StackScreen>

@@ -110,6 +110,9 @@ function getErrorText(error: ApiError, intent: Intent): string {
 
 function formatRetryDelay(retryAfterSeconds = 1): string {
   const minuteCount = Math.ceil(retryAfterSeconds / 60);
-  const delay = minuteCount > 60 ? { hours: Math.ceil(minuteCount / 60) } : { minutes: minuteCount };
+  const delay =
+    minuteCount > 60
+      ? { hours: Math.ceil(minuteCount / 60) }
+      : { minutes: minuteCount };
   return Duration.fromObject(delay, { locale: 'en-US' }).toHuman();
 }

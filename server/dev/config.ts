@@ -11,6 +11,7 @@ const environmentSchema = z.object({
   PORT: portSchema.default(4000),
   INBOX_PORT: portSchema.default(4001),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  APP_DOWNLOAD_URL: z.url().optional(),
   SEED: z.stringbool().default(true),
 });
 
@@ -19,22 +20,22 @@ export interface DevConfig {
   port: number;
   inboxPort: number;
   publicUrl: string;
+  appDownloadUrl: string | undefined;
   shouldSeed: boolean;
 }
 
 export function loadDevConfig(): DevConfig {
   // Called first, because it also loads server/.env into process.env.
   const databaseUrl = getLocalDatabaseUrl();
-  const { PORT, INBOX_PORT, PUBLIC_URL, SEED } = parseEnvironment(
-    environmentSchema,
-    process.env,
-  );
+  const { PORT, INBOX_PORT, PUBLIC_URL, APP_DOWNLOAD_URL, SEED } =
+    parseEnvironment(environmentSchema, process.env);
   return {
     databaseUrl,
     port: PORT,
     inboxPort: INBOX_PORT,
     publicUrl: new URL(PUBLIC_URL ?? `http://${getLanAddress()}:${PORT}`)
       .origin,
+    appDownloadUrl: APP_DOWNLOAD_URL,
     shouldSeed: SEED,
   };
 }

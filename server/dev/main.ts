@@ -54,6 +54,7 @@ async function runDevServer(): Promise<void> {
     {
       settings: {
         publicUrl: config.publicUrl,
+        appDownloadUrl: config.appDownloadUrl,
         trustProxyHops: 0,
         appLinks: {},
       },

@@ -73,7 +73,7 @@ function SheetPanel({
       style={[
         styles.panel,
         isTall && styles.tallPanel,
-        { marginTop: insets.top + spacing.xxl },
+        { marginTop: insets.top + spacing.sm },
         animatedStyle,
       ]}
     >

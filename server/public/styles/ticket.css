@@ -1,4 +1,5 @@
 .ticket {
+  container-type: inline-size;
   overflow: clip;
   overflow-clip-margin: 1px;
   border-radius: 24px;
@@ -111,6 +112,13 @@
 
 .ticket-schedule {
   flex-basis: 100%;
+}
+
+/* Matches at large text sizes, since the limit is in rem. */
+@container (max-width: 15rem) {
+  .ticket-details {
+    flex-direction: column;
+  }
 }
 
 @media screen {

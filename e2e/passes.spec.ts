@@ -63,7 +63,20 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
-    test('the detail screen and the shared image hold a readable code', async ({
+    test('the code on Pass detail decodes to qrPayload', async ({
+      page,
+      signIn,
+      resident,
+    }) => {
+      const pass = await createGuestPass(resident);
+      await signIn(resident);
+
+      await page.goto(`/passes/${pass.id}`);
+
+      expect(await decodeQrCode(page)).toBe(pass.qrPayload);
+    });
+
+    test('the shared image decodes to qrPayload', async ({
       page,
       signIn,
       resident,
@@ -72,14 +85,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await signIn(resident);
       await page.goto(`/passes/${pass.id}`);
 
-      const detailPayload = await decodeQrCode(page);
       await page.getByRole('button', { name: 'Share pass' }).click();
-      const imagePayload = await decodeQrCode(
-        page.getByAltText('Shared image'),
-      );
 
-      expect(detailPayload).toBe(pass.qrPayload);
-      expect(imagePayload).toBe(pass.qrPayload);
+      expect(await decodeQrCode(page.getByAltText('Shared image'))).toBe(
+        pass.qrPayload,
+      );
     });
   });
 }

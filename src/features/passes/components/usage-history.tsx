@@ -13,7 +13,7 @@ import {
   Section,
 } from '../../../components';
 import { useMembership, useServerNow } from '../../../session';
-import { formatTimestamp } from '../../../time';
+import { formatDate, formatTime, getDayOffset } from '../../../time';
 import { describeReason } from '../../activity/event-text';
 import { useEventList } from '../../activity/hooks/use-event-list';
 
@@ -32,6 +32,8 @@ function UsageRow({
   const router = useRouter();
   const { timezone } = useMembership().community;
   const hasEntered = event.result === 'opened';
+  const isToday = getDayOffset(event.at, timezone, now) === 0;
+  const time = formatTime(event.at, timezone);
 
   return (
     <ListRow
@@ -46,7 +48,7 @@ function UsageRow({
       subtitle={[describeReason(event)?.label, event.gateName]
         .filter(Boolean)
         .join(' · ')}
-      value={formatTimestamp(event.at, timezone, now)}
+      value={isToday ? time : `${formatDate(event.at, timezone)}\n${time}`}
       onPress={() => router.push(`/events/${event.id}`)}
     />
   );
@@ -93,7 +95,7 @@ export function UsageHistory({
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const events = query.data;
 
-  function showMore(loadedCount: number): void {
+  function showMoreRows(loadedCount: number): void {
     const nextRowCount = rowCount + ADDITIONAL_ROW_COUNT;
     setRowCount(nextRowCount);
     if (nextRowCount > loadedCount && query.hasNextPage) {
@@ -116,7 +118,7 @@ export function UsageHistory({
               size="compact"
               label={t('history.showMore')}
               isBusy={query.isFetchingNextPage}
-              onPress={() => showMore(events.length)}
+              onPress={() => showMoreRows(events.length)}
             />
           )}
         </>

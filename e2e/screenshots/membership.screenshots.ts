@@ -1,5 +1,6 @@
 import { inviteToNewCommunity } from '../actions/auth.js';
-import { createUser } from '../harness/users.js';
+import { getData } from '../harness/index.js';
+import { createSession, createUser } from '../harness/users.js';
 import {
   captureLayouts,
   captureThemes,
@@ -55,6 +56,27 @@ test('expired invite', async ({ page, server, signIn }) => {
   await captureThemes(page, 'membership/expired-invite');
 });
 
+test('invited after deleting a community', async ({ page, server, signIn }) => {
+  const user = await createUser(server, {
+    email: 'alex@example.org',
+    name: 'Alex Moreau',
+  });
+  await getData(
+    user.api.POST('/communities', {
+      body: { name: 'Oak Court', timezone: 'America/Denver' },
+    }),
+  );
+  await getData(user.api.DELETE('/community'));
+  await inviteToNewCommunity(
+    await createUser(server, OTHER_MANAGER),
+    'Lakeview',
+    user.email,
+  );
+  await signIn(user);
+  await expect(page.getByText("You're invited")).toBeVisible();
+  await captureThemes(page, 'membership/invited');
+});
+
 test('suspended', async ({ page, signIn, database }) => {
   await signIn({ email: 'victor@example.org' });
   await expect(page.getByText('Your access is suspended')).toBeVisible();
@@ -64,6 +86,27 @@ test('suspended', async ({ page, signIn, database }) => {
   await page.reload();
   await expect(page.getByText(/Featherstonehaugh/).first()).toBeVisible();
   await captureThemes(page, 'membership/suspended-longest-names');
+});
+
+test('suspended with another community', async ({
+  page,
+  server,
+  signIn,
+  database,
+}) => {
+  const { api } = await createSession(server, SEEDED_RESIDENT.email);
+  await signIn(SEEDED_RESIDENT);
+  await expect(page.getByText('Cedar Ridge · Unit 14')).toBeVisible();
+  await getData(
+    api.POST('/communities', {
+      body: { name: 'Lakeview', timezone: 'America/Denver' },
+    }),
+  );
+  await database.query(
+    `UPDATE memberships SET status = 'suspended' WHERE unit = '14'`,
+  );
+  await expect(page.getByText('Your other communities')).toBeVisible();
+  await captureThemes(page, 'membership/suspended-other-community');
 });
 
 test('removed', async ({ page, server, signIn }) => {

@@ -16,6 +16,7 @@ import {
   guestPasses,
   memberships,
 } from '../../db/schema/index.js';
+import { getNotificationPreferences } from '../push/preferences.js';
 
 const server = useTestServer({ pushSenders: { ios: new FakePushSender() } });
 const passFields = validBodies.updateGuestPass;
@@ -184,5 +185,17 @@ describe("a request that starts during its user's account deletion", () => {
     );
 
     expect(acceptance.body).toMatchObject({ errorCode: 'not_found' });
+  });
+});
+
+describe('a request that was authenticated before the deletion committed', () => {
+  it('finds no notification preferences', async () => {
+    const user = await createTestUser(server);
+    const userId = (await user.get('/me')).body.user.id;
+    await user.delete('/me').expect(204);
+
+    await expect(
+      getNotificationPreferences(server.context, userId),
+    ).rejects.toMatchObject({ errorCode: 'not_found' });
   });
 });

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/rows.js';
 import { notificationPreferences } from '../../db/schema/index.js';
 import type { Context } from '../../dependencies.js';
+import { requireRecord } from '../../http/api-error.js';
 import type { NotificationPreferences } from './schemas.js';
 
 export const preferenceColumns = {
@@ -14,11 +14,13 @@ export async function getNotificationPreferences(
   { db }: Context,
   userId: string,
 ): Promise<NotificationPreferences> {
-  return getOnlyRow(
-    await db
-      .select(preferenceColumns)
-      .from(notificationPreferences)
-      .where(eq(notificationPreferences.userId, userId)),
+  const [storedPreferences] = await db
+    .select(preferenceColumns)
+    .from(notificationPreferences)
+    .where(eq(notificationPreferences.userId, userId));
+  return requireRecord(
+    storedPreferences,
+    `the notification preference row of user ${userId}`,
   );
 }
 
@@ -27,11 +29,13 @@ export async function updateNotificationPreferences(
   userId: string,
   preferences: NotificationPreferences,
 ): Promise<NotificationPreferences> {
-  return getOnlyRow(
-    await db
-      .update(notificationPreferences)
-      .set(preferences)
-      .where(eq(notificationPreferences.userId, userId))
-      .returning(preferenceColumns),
+  const [storedPreferences] = await db
+    .update(notificationPreferences)
+    .set(preferences)
+    .where(eq(notificationPreferences.userId, userId))
+    .returning(preferenceColumns);
+  return requireRecord(
+    storedPreferences,
+    `the notification preference row of user ${userId}`,
   );
 }

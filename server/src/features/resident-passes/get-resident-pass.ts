@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { residentPasses } from '../../db/schema/index.js';
+import { requireRecord } from '../../http/api-error.js';
 import type { ResidentPass } from './schemas.js';
 
 /** The key length that RFC 4226 recommends for HMAC-SHA1. */
@@ -25,14 +25,13 @@ export async function getResidentPass(
   membershipId: string,
 ): Promise<ResidentPass> {
   await createResidentPassIfMissing(db, membershipId);
-  return getOnlyRow(
-    await db
-      .select({
-        membershipId: residentPasses.membershipId,
-        secret: residentPasses.secret,
-        walletPlatform: residentPasses.walletPlatform,
-      })
-      .from(residentPasses)
-      .where(eq(residentPasses.membershipId, membershipId)),
-  );
+  const [pass] = await db
+    .select({
+      membershipId: residentPasses.membershipId,
+      secret: residentPasses.secret,
+      walletPlatform: residentPasses.walletPlatform,
+    })
+    .from(residentPasses)
+    .where(eq(residentPasses.membershipId, membershipId));
+  return requireRecord(pass, `the resident pass of membership ${membershipId}`);
 }

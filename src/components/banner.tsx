@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import {
+  maxFontScales,
   radii,
   spacing,
   type Tone,
@@ -56,6 +57,7 @@ export function Banner({
           role={isAlert ? 'alert' : undefined}
           variant="captionMedium"
           color={foreground}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.message}
         >
           {message}

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone, tones, useTheme } from '../theme';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+
+/** Below this window height, the full illustration would push the action out of view. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -26,18 +29,22 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
 
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View
+        style={isCompact ? styles.compactIllustration : styles.illustration}
+      >
         <View
           style={[
             StyleSheet.absoluteFill,
             styles.halo,
+            isCompact && styles.compactHalo,
             { backgroundColor: colors[tones[tone].background] },
           ]}
         />
-        <IconTile icon={icon} tone={tone} size={88} />
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -63,8 +70,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  compactContainer: { paddingVertical: spacing.sm },
   illustration: { marginBottom: spacing.md, padding: spacing.md },
+  compactIllustration: { padding: spacing.sm },
   halo: { borderRadius: 38, opacity: 0.45 },
+  compactHalo: { borderRadius: 25 },
   message: { maxWidth: 300 },
   action: { minWidth: 160, marginTop: spacing.md },
 });

@@ -87,7 +87,7 @@ export function PagedList<Item extends { id: string }>({
   if (items.length === 0) {
     const hasData = !query.isPending && !query.isLoadingError;
     return (
-      <ScreenScrollView onRefresh={onRefresh}>
+      <ScreenScrollView onRefresh={onRefresh} hasFab={hasFab}>
         {header}
         {hasData ? emptyState : <QueryFallback query={query} />}
       </ScreenScrollView>

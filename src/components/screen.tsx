@@ -9,6 +9,7 @@ import {
   minHeights,
   spacing,
 } from '../theme';
+import { FAB_CLEARANCE } from './fab';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
@@ -118,12 +119,14 @@ export function StackScreen({
 interface ScreenScrollViewProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  hasFab?: boolean;
   children: ReactNode;
 }
 
 /** Scrolling content with the screen padding and the standard gap between children. */
 export function ScreenScrollView({
   onRefresh,
+  hasFab = false,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
@@ -138,7 +141,7 @@ export function ScreenScrollView({
       refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,
-        { paddingBottom: insets.bottom + spacing.xl },
+        { paddingBottom: hasFab ? FAB_CLEARANCE : insets.bottom + spacing.xl },
       ]}
     >
       {children}

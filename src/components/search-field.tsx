@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
@@ -76,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   clearButton: {
     width: minHeights.touchTarget,
     height: minHeights.touchTarget,
+    marginRight: -spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
   },

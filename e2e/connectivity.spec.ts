@@ -93,7 +93,8 @@ test('an offline sign-out reaches the server on reconnection', async ({
   resident,
 }) => {
   await signIn(resident);
-  await page.goto('/settings/profile');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: resident.name }).click();
   const reconnect = await network.disconnect();
   await confirmAction(page, 'Sign out');
   await expect(page.getByText('Offline · Connect to sign in')).toBeVisible();

@@ -44,7 +44,7 @@ export function renderInviteMail(input: InviteMailInput): Mail {
       appDownloadUrl
         ? `1. Get the Gatepost app: ${appDownloadUrl}`
         : '1. Get the Gatepost app. Your manager can tell you where.',
-      `2. Sign in with ${to}. We'll email you a code, so there is no password.`,
+      `2. Sign in with ${to}. No password: we email you a code.`,
       "This invite works for 14 days. Weren't expecting it? You can ignore this email.",
     ]),
     html: renderTemplate('mail/invite', {

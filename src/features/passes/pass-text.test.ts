@@ -56,7 +56,7 @@ describe('formatPassSummary', () => {
       { status: 'exhausted', expiresAt: '2027-01-12T09:00-08:00' },
     ],
     [
-      'Revoked yesterday, 5:00 PM',
+      'Revoked Jan 11 · Expires Jan 12',
       { status: 'revoked', revokedAt: '2027-01-11T17:00-08:00' },
     ],
   ])('returns "%s" for %j', (expected, overrides) => {

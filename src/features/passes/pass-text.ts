@@ -42,6 +42,18 @@ function formatNearbyTime(
   });
 }
 
+/** "Expires Feb 9" or "Expired Jan 8" */
+function formatExpiryDate(
+  pass: GuestPass,
+  timeZone: string,
+  now: Date,
+): string {
+  return i18n.t(
+    isPastExpiry(pass, now) ? 'passes:row.expired' : 'passes:row.expires',
+    { time: formatDate(pass.expiresAt, timeZone) },
+  );
+}
+
 /** "Tomorrow", "Sat" within a week, otherwise "Jan 22". */
 function formatStartDay(startsAt: string, timeZone: string, now: Date): string {
   const dayOffset = getDayOffset(startsAt, timeZone, now);
@@ -78,21 +90,21 @@ export function formatPassSummary(
   now: Date,
 ): string {
   const state = getPassState(pass, now);
-  const expiry = formatNearbyTime(pass.expiresAt, timeZone, now);
+  const expiryTime = formatNearbyTime(pass.expiresAt, timeZone, now);
 
   if (state === 'revoked') {
     return i18n.t('passes:row.revoked', {
-      time: formatNearbyTime(pass.revokedAt ?? pass.expiresAt, timeZone, now),
+      date: formatDate(pass.revokedAt ?? pass.expiresAt, timeZone),
+      expiry: formatExpiryDate(pass, timeZone, now),
     });
   }
   if (state === 'exhausted') {
-    const date = formatDate(pass.expiresAt, timeZone);
-    return isPastExpiry(pass, now)
-      ? i18n.t('passes:row.exhaustedAndExpired', { date })
-      : i18n.t('passes:row.exhausted', { date });
+    return i18n.t('passes:row.exhausted', {
+      expiry: formatExpiryDate(pass, timeZone, now),
+    });
   }
   if (state === 'expired') {
-    return i18n.t('passes:row.expired', { time: expiry });
+    return i18n.t('passes:row.expired', { time: expiryTime });
   }
   if (isExpiringSoon(pass, now)) {
     return i18n.t('passes:row.expiresInMinutes', {
@@ -102,7 +114,7 @@ export function formatPassSummary(
   const validity =
     state === 'upcoming'
       ? formatUpcomingWindow(pass, timeZone, now)
-      : i18n.t('passes:row.expires', { time: expiry });
+      : i18n.t('passes:row.expires', { time: expiryTime });
   return pass.schedule
     ? `${formatWeekdays(pass.schedule.weekdays)} · ${validity}`
     : validity;

@@ -52,7 +52,7 @@ it('lists valid passes before upcoming ones', async () => {
 
 it.each([
   ['exhausted', 'Expired', /^Used up/],
-  ['revoked', 'Revoked', /^Revoked today/],
+  ['revoked', 'Revoked', /^Revoked Jan 12/],
 ] as const)(
   'lists a pass with status %s under %s',
   async (status, segment, expectedSummary) => {

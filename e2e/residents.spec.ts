@@ -74,3 +74,19 @@ test('a Windows-1252 roster with semicolons is imported', async ({
     .poll(() => server.inbox.listMails('renee@example.com'))
     .toHaveLength(1);
 });
+
+test('a list that was opened offline loads after reconnection', async ({
+  page,
+  signIn,
+  manager,
+  network,
+}) => {
+  await signIn(manager);
+  const reconnect = await network.disconnect();
+  await page.getByRole('tab', { name: 'Residents' }).click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+
+  await reconnect();
+
+  await expect(page.getByRole('button', { name: /Priya Nair/ })).toBeVisible();
+});

@@ -21,6 +21,12 @@ export function useInvalidateResidents(): () => Promise<void> {
   );
 }
 
+/** A request can fail because the cached member is stale, or time out after it was applied. */
+function useInvalidateOnError(): () => void {
+  const invalidateResidents = useInvalidateResidents();
+  return () => void invalidateResidents();
+}
+
 /** Reloads what a change to `membershipId` affects, which can be the user's own access. */
 function useRefreshMember(membershipId: string): () => Promise<void> {
   const queryClient = useQueryClient();
@@ -57,6 +63,7 @@ export function useResendInvite(membershipId: string): Mutation<Resident> {
         params: { path: { membershipId } },
       }),
     onSuccess: useInvalidateResidents(),
+    onError: useInvalidateOnError(),
   });
 }
 
@@ -65,6 +72,7 @@ export function useResendExpiredInvites(): Mutation<{ resentCount: number }> {
   return useMutation({
     mutationFn: () => api.post('/invites/resend-expired'),
     onSuccess: useInvalidateResidents(),
+    onError: useInvalidateOnError(),
   });
 }
 
@@ -82,6 +90,7 @@ export function useUpdateResident(membershipId: string): ResidentUpdate {
         body,
       }),
     onSuccess: useRefreshMember(membershipId),
+    onError: useInvalidateOnError(),
   });
 }
 
@@ -96,6 +105,7 @@ export function useChangeSuspension(
         params: { path: { membershipId } },
       }),
     onSuccess: useRefreshMember(membershipId),
+    onError: useInvalidateOnError(),
   });
 }
 
@@ -109,5 +119,6 @@ export function useRemoveResident(membershipId: string): Mutation<unknown> {
       }),
     // Not awaited: the caller leaves the member's screen before it reloads.
     onSuccess: () => void refreshMember(),
+    onError: useInvalidateOnError(),
   });
 }

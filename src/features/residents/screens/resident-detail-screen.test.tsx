@@ -184,6 +184,20 @@ describe('ResidentDetailScreen of an invite', () => {
     expect(await screen.findByText('No pending invites')).toBeOnTheScreen();
   });
 
+  it('reloads when Resend fails because the invite was accepted', async () => {
+    const invite = createInvite();
+    const { api, pressButton } = await renderDetail(invite);
+    invite.status = 'active';
+    api.failOperation('POST /invites/{membershipId}/resend', {
+      status: 409,
+      errorCode: 'invalid_membership_status',
+    });
+
+    await pressButton('Resend invite');
+
+    expect(await screen.findByText('Active')).toBeOnTheScreen();
+  });
+
   it('shows the not-found state for a deleted invite', async () => {
     await renderApp({
       url: `/residents/${createId()}`,

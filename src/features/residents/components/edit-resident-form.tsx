@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, type Schemas, useIsOffline } from '../../../api';
-import { Banner, Button, FormTextField } from '../../../components';
+import { Banner, Button } from '../../../components';
 import { useMembership } from '../../../session';
 import {
   pickDirtyValues,
@@ -13,6 +13,7 @@ import {
 import type { ResidentUpdate } from '../hooks/use-resident-mutations';
 import { editFormSchema } from '../schemas';
 import { RoleField } from './role-field';
+import { UnitField } from './unit-field';
 
 interface EditResidentFormProps {
   resident: Schemas['Resident'];
@@ -43,17 +44,7 @@ export function EditResidentForm({
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="unit"
-        label={t('form.unit')}
-        icon="home-outline"
-        placeholder={t('form.unitPlaceholder')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <UnitField control={control} name="unit" />
       <RoleField value={roleField.value} onChange={roleField.onChange} />
       {update.error && (
         <Banner

@@ -14,6 +14,7 @@ import {
   useSuccessEffect,
 } from '../../../components';
 import { RoleField } from '../components/role-field';
+import { UnitField } from '../components/unit-field';
 import { useCreateInvite } from '../hooks/use-resident-mutations';
 import { inviteFormSchema } from '../schemas';
 
@@ -99,17 +100,7 @@ export function InviteScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('unit')}
       />
-      <FormTextField
-        control={control}
-        name="unit"
-        label={t('form.unit')}
-        icon="home-outline"
-        placeholder={t('form.unitPlaceholder')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <UnitField control={control} name="unit" />
       <RoleField value={roleField.value} onChange={roleField.onChange} />
       <UnsavedChangesGuard
         hasUnsavedChanges={formState.isDirty && !invite.isSuccess}

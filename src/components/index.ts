@@ -10,6 +10,7 @@ export {
   DestinationProvider,
   useDestination,
 } from './destination-provider';
+export { type Consequence, ConsequenceList } from './consequence-list';
 export { EmptyState } from './empty-state';
 export { Fab } from './fab';
 export { FieldError } from './field-error';

@@ -1,35 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, useApi } from '../../../api';
-import {
-  ConfirmSheet,
-  type IconName,
-  IconTile,
-  showToast,
-  Text,
-} from '../../../components';
+import { ConfirmSheet, ConsequenceList, showToast } from '../../../components';
 import { useAccount, useSession } from '../../../session';
-import { spacing } from '../../../theme';
-
-function Consequence({
-  icon,
-  text,
-}: {
-  icon: IconName;
-  text: string;
-}): ReactElement {
-  return (
-    <View style={styles.consequence}>
-      <IconTile icon={icon} size={36} />
-      <Text variant="caption" style={styles.consequenceText}>
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 interface DeleteAccountSheetProps {
   isVisible: boolean;
@@ -73,29 +48,24 @@ export function DeleteAccountSheet({
       onClose={closeSheet}
     >
       {hasJoined && (
-        <>
-          <Consequence
-            icon="lock-closed-outline"
-            text={t('deleteAccount.gateAccess')}
-          />
-          <Consequence
-            icon="ticket-outline"
-            text={t('deleteAccount.guestPasses')}
-          />
-          <Consequence icon="time-outline" text={t('deleteAccount.log')} />
-        </>
+        <ConsequenceList
+          consequences={[
+            {
+              icon: 'lock-closed-outline',
+              text: t('deleteAccount.gateAccess'),
+            },
+            { icon: 'ticket-outline', text: t('deleteAccount.guestPasses') },
+            { icon: 'time-outline', text: t('deleteAccount.log') },
+          ]}
+        />
       )}
       {isManager && (
-        <Consequence
-          icon="business-outline"
-          text={t('deleteAccount.community')}
+        <ConsequenceList
+          consequences={[
+            { icon: 'business-outline', text: t('deleteAccount.community') },
+          ]}
         />
       )}
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  consequence: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  consequenceText: { flex: 1 },
-});

@@ -3,17 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api';
-import { showToast } from '../../../components';
+import {
+  Banner,
+  type Consequence,
+  ConsequenceList,
+  showToast,
+} from '../../../components';
+import { useMembership } from '../../../session';
 import { formatResidentUnit, getDisplayName } from '../format-resident';
 import {
   useChangeSuspension,
   useRemoveResident,
 } from '../hooks/use-resident-mutations';
 import { ConfirmedAction } from './confirmed-action';
-import { type Consequence, ConsequenceList } from './consequence-list';
 
 interface MemberActionProps {
   resident: Schemas['ResidentDetail'];
+}
+
+function OwnMembershipWarning({
+  resident,
+}: MemberActionProps): ReactElement | null {
+  const { t } = useTranslation('residents');
+  const isOwnMembership = useMembership().id === resident.id;
+
+  return isOwnMembership ? (
+    <Banner icon="warning-outline" message={t('selfWarning')} />
+  ) : null;
 }
 
 export function SuspendAction({ resident }: MemberActionProps): ReactElement {
@@ -33,13 +49,13 @@ export function SuspendAction({ resident }: MemberActionProps): ReactElement {
       }
     >
       <ConsequenceList
-        membershipId={resident.id}
         consequences={[
           { icon: 'phone-portrait-outline', text: t('suspend.opening') },
           { icon: 'qr-code-outline', text: t('suspend.codes') },
           { icon: 'ticket-outline', text: t('suspend.guestPasses') },
         ]}
       />
+      <OwnMembershipWarning resident={resident} />
     </ConfirmedAction>
   );
 }
@@ -104,7 +120,8 @@ export function RemoveAction({ resident }: MemberActionProps): ReactElement {
         });
       }}
     >
-      <ConsequenceList membershipId={resident.id} consequences={consequences} />
+      <ConsequenceList consequences={consequences} />
+      <OwnMembershipWarning resident={resident} />
     </ConfirmedAction>
   );
 }

@@ -18,7 +18,7 @@ import { useLastSeen } from '../hooks/use-last-seen';
 import { ControllerStatusPill } from './controller-status-pill';
 
 function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const router = useRouter();
   const isStacked = useIsRowStacked(gate.name);
   const lastSeen = useLastSeen(gate.controller);
@@ -27,9 +27,9 @@ function GateRow({ gate }: { gate: Schemas['Gate'] }): ReactElement {
     if (gate.controller?.status !== 'offline' || !lastSeen) {
       return t('gate.opensFor', { count: gate.openSeconds });
     }
-    return lastSeen === t('common:time.justNow')
+    return lastSeen.isWithinLastMinute
       ? t('gate.lastSeenJustNow')
-      : t('gate.lastSeen', { lastSeen });
+      : t('gate.lastSeen', { lastSeen: lastSeen.text });
   }
 
   return (

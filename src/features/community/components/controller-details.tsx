@@ -21,7 +21,7 @@ export function ControllerDetails({
       {controller && (
         <ListRow
           title={t('controller.lastSeen')}
-          value={lastSeen ?? t('controller.neverSeen')}
+          value={lastSeen?.text ?? t('controller.neverSeen')}
         />
       )}
       {controller?.firmwareVersion ? (

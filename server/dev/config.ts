@@ -4,6 +4,7 @@ import { parseEnvironment } from '../src/environment.js';
 import { getLocalDatabaseUrl } from './local-database.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+export const PREVIEW_URL = 'http://localhost:8081';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
@@ -11,7 +12,7 @@ const environmentSchema = z.object({
   PORT: portSchema.default(4000),
   INBOX_PORT: portSchema.default(4001),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  APP_DOWNLOAD_URL: z.url().optional(),
+  APP_DOWNLOAD_URL: z.url().default(PREVIEW_URL),
   SEED: z.stringbool().default(true),
 });
 
@@ -20,7 +21,7 @@ export interface DevConfig {
   port: number;
   inboxPort: number;
   publicUrl: string;
-  appDownloadUrl: string | undefined;
+  appDownloadUrl: string;
   shouldSeed: boolean;
 }
 

@@ -1,8 +1,7 @@
 import type { Mail } from '../src/mail/mail-sender.js';
-import { LOOPBACK_HOST, type DevConfig } from './config.js';
+import { LOOPBACK_HOST, PREVIEW_URL, type DevConfig } from './config.js';
 import { TEST_LOGINS } from './seed/members.js';
 
-const PREVIEW_URL = 'http://localhost:8081';
 const SIMULATOR_URL = `http://${LOOPBACK_HOST}:4002`;
 
 export function printAddresses(config: DevConfig): void {

@@ -125,13 +125,13 @@ export function Sheet({
       onClose={panelProps.onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable
-          role="button"
-          aria-label={t('close')}
-          onPress={() => panelProps.onClose()}
-          style={StyleSheet.absoluteFill}
-        />
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+          <Pressable
+            role="button"
+            aria-label={t('close')}
+            onPress={() => panelProps.onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -144,7 +144,6 @@ const useStyles = createThemedStyles((colors) => ({
   keyboardArea: {
     flex: 1,
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,

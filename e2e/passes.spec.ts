@@ -146,8 +146,9 @@ test('a guest name with accents, CJK, emoji, an apostrophe and markup appears as
     await page.goto('/passes');
     await expect(page.getByText(guestName, { exact: true })).toBeVisible();
   });
-  await test.step('in Activity', async () => {
+  await test.step('on the event that Activity opens', async () => {
     await page.goto('/activity');
+    await page.getByText("Zoë O'Neil 山田 🎉 <script… entered").click();
     await expect(page.getByText(`${guestName} entered`)).toBeVisible();
   });
   await test.step('on the visitor page', async () => {

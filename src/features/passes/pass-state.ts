@@ -35,17 +35,3 @@ export function isScannableState(
 ): state is 'active' | 'upcoming' {
   return state === 'active' || state === 'upcoming';
 }
-
-/** Orders the Active list by section: valid now, upcoming (soonest first), paused. */
-export function sortActivePasses(passes: GuestPass[], now: Date): GuestPass[] {
-  const filterByState = (state: PassState): GuestPass[] =>
-    passes.filter((pass) => getPassState(pass, now) === state);
-
-  return [
-    ...filterByState('active'),
-    ...filterByState('upcoming').sort(
-      (left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt),
-    ),
-    ...filterByState('paused'),
-  ];
-}

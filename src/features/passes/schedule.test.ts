@@ -1,6 +1,7 @@
 import {
   formatSchedule,
   hasScheduledHours,
+  isWithinSchedule,
   parseTimeOfDay,
   serializeTimeOfDay,
 } from './schedule';
@@ -72,3 +73,24 @@ describe('hasScheduledHours for Friday 22:00 to 02:00', () => {
     ).toBe(expected);
   });
 });
+
+// March 12, 2027 is a Friday.
+it.each([
+  ['08:00', '12:00', '2027-03-12T07:59-08:00', false],
+  ['08:00', '12:00', '2027-03-12T08:00-08:00', true],
+  ['08:00', '12:00', '2027-03-12T12:00-08:00', false],
+  ['08:00', '12:00', '2027-03-13T09:00-08:00', false],
+  ['22:00', '02:00', '2027-03-12T01:00-08:00', false],
+  ['22:00', '02:00', '2027-03-12T23:00-08:00', true],
+  ['22:00', '02:00', '2027-03-13T01:00-08:00', true],
+  ['09:00', '09:00', '2027-03-13T08:59-08:00', true],
+])(
+  'isWithinSchedule for Friday %s to %s at %s returns %s',
+  (startTime, endTime, instant, expected) => {
+    const schedule = { weekdays: [5], startTime, endTime };
+
+    expect(isWithinSchedule(schedule, new Date(instant), LOS_ANGELES)).toBe(
+      expected,
+    );
+  },
+);

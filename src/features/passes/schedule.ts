@@ -70,6 +70,29 @@ export function formatSchedule(schedule: WeeklySchedule): string {
   );
 }
 
+/** Hours that run past midnight belong to the weekday on which they start. */
+export function isWithinSchedule(
+  schedule: WeeklySchedule,
+  instant: Date,
+  timeZone: string,
+): boolean {
+  const { weekdays, startTime, endTime } = schedule;
+  const localTime = toZonedDateTime(instant, timeZone);
+  const timeOfDay = [localTime.hour, localTime.minute]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+  const hasStartedToday =
+    weekdays.includes(localTime.weekday) && timeOfDay >= startTime;
+  if (!isOvernight(schedule)) {
+    return hasStartedToday && timeOfDay < endTime;
+  }
+  const previousWeekday = localTime.minus({ days: 1 }).weekday;
+  return (
+    hasStartedToday ||
+    (weekdays.includes(previousWeekday) && timeOfDay < endTime)
+  );
+}
+
 function setTimeOfDay(day: DateTime, timeOfDay: string): DateTime {
   const { hour, minute } = DateTime.fromISO(timeOfDay, {
     zone: TIME_OF_DAY_ZONE,

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../../api';
 import { EmptyState, PagedList } from '../../../components';
-import { useServerNow } from '../../../session';
+import { useMembership, useServerNow } from '../../../session';
+import { getDisplayState, sortActivePasses } from '../display-state';
 import {
   type PassFilters,
   type PassScope,
   usePassList,
 } from '../hooks/use-pass-list';
-import { getPassState, type GuestPass, sortActivePasses } from '../pass-state';
+import type { GuestPass } from '../pass-state';
 import { PassRow } from './pass-row';
 
 export const PASS_SEGMENTS = ['active', 'expired', 'revoked'] as const;
@@ -45,6 +46,7 @@ export function PassList({
   onClearSearch,
 }: PassListProps): ReactElement {
   const { t } = useTranslation('passes');
+  const { timezone } = useMembership().community;
   const now = useServerNow(CLOCK_INTERVAL_MS);
   // While offline, the search runs on the cached list.
   const isOffline = useIsOffline();
@@ -58,8 +60,8 @@ export function PassList({
     : (query.data ?? []);
 
   function getSectionTitle(pass: GuestPass): string {
-    const state = getPassState(pass, now);
-    return state === 'upcoming' || state === 'paused'
+    const state = getDisplayState(pass, timezone, now);
+    return state === 'offHours' || state === 'upcoming' || state === 'paused'
       ? t(`list.sections.${state}`)
       : t('list.sections.active');
   }
@@ -67,7 +69,9 @@ export function PassList({
   return (
     <PagedList
       query={query}
-      items={segment === 'active' ? sortActivePasses(passes, now) : passes}
+      items={
+        segment === 'active' ? sortActivePasses(passes, timezone, now) : passes
+      }
       renderItem={(pass) => (
         <PassRow pass={pass} isHostShown={scope === 'community'} />
       )}

@@ -5,20 +5,17 @@ import { useWindowDimensions, View } from 'react-native';
 import { Pill, PressableScale, QrCode, Text } from '../../../components';
 import { useMembership } from '../../../session';
 import { createThemedStyles, radii, spacing, type Tone } from '../../../theme';
-import {
-  getPassState,
-  type GuestPass,
-  isScannableState,
-  type PassState,
-} from '../pass-state';
+import { type DisplayState, getDisplayState } from '../display-state';
+import { getPassState, type GuestPass, isScannableState } from '../pass-state';
 import { TicketFacts } from './ticket-facts';
 import { TicketNotice } from './ticket-notice';
 import { TicketPerforation } from './ticket-perforation';
 
 const MAX_CODE_SIZE = 236;
 
-const stateTones: Record<PassState, Tone> = {
+const stateTones: Record<DisplayState, Tone> = {
   active: 'success',
+  offHours: 'warning',
   upcoming: 'info',
   paused: 'warning',
   exhausted: 'neutral',
@@ -43,6 +40,7 @@ export function PassTicket({
   const { width } = useWindowDimensions();
   const { community } = useMembership();
   const state = getPassState(pass, now);
+  const displayState = getDisplayState(pass, community.timezone, now);
   const hasCode = isScannableState(state);
 
   return (
@@ -55,7 +53,10 @@ export function PassTicket({
           <Text role="heading" variant="heading" style={styles.guestName}>
             {pass.guestName}
           </Text>
-          <Pill label={t(`states.${state}`)} tone={stateTones[state]} />
+          <Pill
+            label={t(`states.${displayState}`)}
+            tone={stateTones[displayState]}
+          />
         </View>
       </View>
       {hasCode ? (

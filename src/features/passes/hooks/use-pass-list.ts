@@ -10,6 +10,7 @@ import { type QueryOf, useApi, usePagedQuery } from '../../../api';
 import { useMembership } from '../../../session';
 import type { GuestPass } from '../pass-state';
 import { getPassListsKey } from './query-keys';
+import { useRefetchInterval } from './use-refetch-interval';
 
 export type PassFilters = Omit<QueryOf<'/passes'>, 'cursor'>;
 export type PassScope = NonNullable<PassFilters['scope']>;
@@ -20,12 +21,14 @@ export function usePassList(
 ): UseInfiniteQueryResult<GuestPass[]> {
   const api = useApi();
   const { communityId } = useMembership();
+  const refetchInterval = useRefetchInterval();
 
   return usePagedQuery({
     queryKey: [...getPassListsKey(communityId), filters],
     fetchPage: (cursor, signal) =>
       api.get('/passes', { params: { query: { ...filters, cursor } }, signal }),
     placeholderData: filters.search ? keepPreviousData : undefined,
+    refetchInterval,
     meta: { isPersisted: !filters.search },
   });
 }

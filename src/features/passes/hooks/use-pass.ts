@@ -10,6 +10,7 @@ import { useApi } from '../../../api';
 import { useMembership } from '../../../session';
 import type { GuestPass } from '../pass-state';
 import { getPassKey, getPassListsKey } from './query-keys';
+import { useRefetchInterval } from './use-refetch-interval';
 
 function findListedPass(
   queryClient: QueryClient,
@@ -30,6 +31,7 @@ export function usePass(passId: string): UseQueryResult<GuestPass> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { communityId } = useMembership();
+  const refetchInterval = useRefetchInterval();
 
   return useQuery({
     queryKey: getPassKey(communityId, passId),
@@ -37,5 +39,6 @@ export function usePass(passId: string): UseQueryResult<GuestPass> {
       api.get('/passes/{passId}', { params: { path: { passId } }, signal }),
     initialData: () => findListedPass(queryClient, communityId, passId),
     initialDataUpdatedAt: 0,
+    refetchInterval,
   });
 }

@@ -47,6 +47,23 @@ describe('ticket', () => {
     expect(screen.getByText('Expired')).toBeVisible();
   });
 
+  it('reads "Off hours" outside the weekly schedule', async () => {
+    await renderDetail({
+      schedule: { weekdays: [5], startTime: '08:00', endTime: '12:00' },
+    });
+
+    expect(screen.getByText('Off hours')).toBeVisible();
+  });
+
+  it('removes the code within 15 s of a revocation on another phone', async () => {
+    const { pass } = await renderDetail();
+    pass.status = 'revoked';
+
+    await advanceTime(15_000);
+
+    expect(await screen.findByText('This pass was revoked')).toBeVisible();
+  });
+
   it('shows the code of an upcoming pass', async () => {
     await renderDetail({ startsAt: '2027-01-12T16:00-08:00' });
 

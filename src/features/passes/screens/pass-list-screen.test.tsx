@@ -66,6 +66,27 @@ it.each([
   },
 );
 
+it('lists a pass outside its weekly schedule under Off hours', async () => {
+  const api = new FakeApi();
+  addGuestPass(api.state, {
+    schedule: { weekdays: [5], startTime: '08:00', endTime: '12:00' },
+  });
+
+  await renderApp({ url, api });
+
+  expect(await screen.findByText('Off hours')).toBeVisible();
+});
+
+it('adds a pass within 15 s of its creation on another phone', async () => {
+  const { api } = await renderApp({ url });
+  await screen.findByText('No guest passes yet');
+  addGuestPass(api.state);
+
+  await advanceTime(15_000);
+
+  expect(await screen.findByText('Maria Lopez')).toBeVisible();
+});
+
 it('removes a pass from Active when its expiry passes', async () => {
   const api = new FakeApi();
   addGuestPass(api.state, { expiresAt: '2027-01-12T09:41:05-08:00' });

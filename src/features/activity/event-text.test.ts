@@ -57,6 +57,16 @@ it.each([
     'Controller',
     { ...FAILURE, ...REDACTED, reason: 'relay stuck' },
   ],
+  [
+    "Gate didn't respond",
+    'App',
+    { ...FAILURE, ...REDACTED, reason: 'timed_out' },
+  ],
+  [
+    'Code declined',
+    'Pass revoked',
+    { ...DENIAL, ...REDACTED, reason: 'revoked' },
+  ],
   ['Opened at the gate', 'Manual', { type: 'manual', ...REDACTED }],
 ] as const)('describeEvent returns "%s" and "%s"', (title, summary, fields) => {
   expect(describeEvent(createEvent(fields))).toEqual({ title, summary });

@@ -27,10 +27,15 @@ export function describeReason(
     const failure = event.reason === 'timed_out' ? 'timedOut' : 'fault';
     return t(`failureReasons.${failure}`, { returnObjects: true });
   }
-  const reasonTexts: ReasonTexts = t(
-    event.passId === null ? 'codeDenialReasons' : 'passDenialReasons',
-    { returnObjects: true },
-  );
+  const passTexts: ReasonTexts = t('passDenialReasons', {
+    returnObjects: true,
+  });
+  const codeTexts: ReasonTexts = t('codeDenialReasons', {
+    returnObjects: true,
+  });
+  // passId is also null for a pass that was deleted with its host's account.
+  const reasonTexts =
+    event.passId === null ? { ...passTexts, ...codeTexts } : passTexts;
   return (
     reasonTexts[event.reason ?? ''] ??
     t('otherDenialReason', { returnObjects: true })
@@ -87,11 +92,15 @@ function describeFailure(event: GateEvent): EventText {
   const requester = event.isOwn
     ? t('events.app_open.method')
     : (formatEventUnit(event) ?? event.actorName);
+  // Only a request from the app can time out.
+  if (event.reason === 'timed_out') {
+    return {
+      title: t('events.command_failed.timedOut'),
+      summary: requester ?? t('events.app_open.method'),
+    };
+  }
   return {
-    title:
-      event.reason === 'timed_out'
-        ? t('events.command_failed.timedOut')
-        : t('events.command_failed.fault'),
+    title: t('events.command_failed.fault'),
     summary: requester ?? t('events.command_failed.controller'),
   };
 }

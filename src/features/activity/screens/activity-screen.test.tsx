@@ -135,6 +135,18 @@ describe('the list', () => {
     expect(listRenderedElements().includes(rowTitle)).toBe(false);
   });
 
+  it("removes a deleted account's names when the tab is focused again", async () => {
+    const api = createApi([createGuestEntry('Maria')]);
+    const { user } = await renderApp({ url, api });
+    await screen.findByText('Maria entered');
+    await user.press(screen.getByLabelText('Settings'));
+    api.state.events[0].guestName = null;
+
+    await user.press(screen.getByLabelText('Activity'));
+
+    expect(await screen.findByText('A guest entered')).toBeVisible();
+  });
+
   it('changes the Today heading to Yesterday at midnight', async () => {
     jest.setSystemTime(new Date('2027-01-12T23:59:30-08:00'));
     await renderApp({ url, api: createApi([createGuestEntry('Maria')]) });

@@ -15,6 +15,7 @@ import {
   toEventFilters,
 } from '../filter-selection';
 import { useEventList, useRefreshEventList } from '../hooks/use-event-list';
+import { useRefetchEventsOnFocus } from '../hooks/use-refetch-events-on-focus';
 import { useStartOfToday } from '../hooks/use-start-of-today';
 
 export function ActivityScreen(): ReactElement {
@@ -27,6 +28,7 @@ export function ActivityScreen(): ReactElement {
   const filters = toEventFilters(selection, community.timezone, today);
   const query = useEventList(filters);
   const refreshList = useRefreshEventList(filters);
+  useRefetchEventsOnFocus();
   const events = query.data ?? [];
   const formatDayTitle = useMemo(
     () => createDayTitleFormatter(community.timezone, today),

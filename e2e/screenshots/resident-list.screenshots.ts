@@ -163,7 +163,7 @@ test('invite form offline', async ({ page, network }) => {
   await page.getByRole('textbox', { name: 'Unit' }).fill('27');
   await network.disconnect();
   await page.getByRole('button', { name: 'Send invite', exact: true }).tap();
-  await expect(page.getByText(/Connect to send this invite/)).toBeVisible();
+  await expect(page.getByText(/Reconnect to send this invite/)).toBeVisible();
   await captureThemes(page, 'residents/invite-offline');
 
   await page.getByRole('button', { name: 'Back', exact: true }).tap();

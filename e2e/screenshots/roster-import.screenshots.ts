@@ -110,6 +110,6 @@ test('offline', async ({ page, network }) => {
   ).toBeVisible();
   await network.disconnect();
   await chooseRoster(page, createRoster(MIXED_ROWS));
-  await expect(page.getByText(/Connect to import a roster/)).toBeVisible();
+  await expect(page.getByText(/Reconnect to import a roster/)).toBeVisible();
   await captureThemes(page, 'residents/import-offline');
 });

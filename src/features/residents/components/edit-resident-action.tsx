@@ -50,6 +50,7 @@ export function EditResidentAction({
           resident={resident}
           update={update}
           onSaved={handleSaved}
+          onCancel={closeUnlessPending}
         />
       </Sheet>
     </>

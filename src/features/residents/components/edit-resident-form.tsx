@@ -19,12 +19,14 @@ interface EditResidentFormProps {
   resident: Schemas['Resident'];
   update: ResidentUpdate;
   onSaved: () => void;
+  onCancel: () => void;
 }
 
 export function EditResidentForm({
   resident,
   update,
   onSaved,
+  onCancel,
 }: EditResidentFormProps): ReactElement {
   const { t } = useTranslation(['residents', 'common']);
   const isOffline = useIsOffline();
@@ -61,6 +63,12 @@ export function EditResidentForm({
         isBusy={update.isPending}
         isDisabled={isOffline || (!isDirty && !update.isPending)}
         onPress={() => void saveChanges()}
+      />
+      <Button
+        label={t('common:cancel')}
+        variant="secondary"
+        isDisabled={update.isPending}
+        onPress={onCancel}
       />
     </>
   );

@@ -84,6 +84,17 @@ describe('ResidentDetailScreen of a member', () => {
     expect(await screen.findByText('Unit 23 · Resident')).toBeOnTheScreen();
   });
 
+  it('discards an edit on Cancel', async () => {
+    const { user, pressButton } = await renderDetail();
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+
+    await pressButton('Cancel');
+
+    await pressButton('Edit');
+    expect(screen.getByLabelText('Unit')).toHaveDisplayValue('22');
+  });
+
   it('keeps a concurrent role change when only the unit is edited', async () => {
     const resident = createResident({ role: 'manager' });
     const { user, pressButton } = await renderDetail(resident);

@@ -55,7 +55,7 @@ export function ResidentDetailScreen(): ReactElement {
       title={t(
         resident.status === 'invited'
           ? 'detail.inviteTitle'
-          : 'detail.memberTitle',
+          : `role.${resident.role}`,
       )}
       action={
         resident.status !== 'removed' && (

@@ -1,9 +1,6 @@
 import { Inbox, type Messages } from './inbox.js';
-import {
-  findFreePort,
-  startServerProcess,
-  type ServerProcess,
-} from './server-process.js';
+import { findFreePort } from './free-port.js';
+import { startServerProcess, type ServerProcess } from './server-process.js';
 
 export interface TestServer extends ServerProcess {
   inbox: Inbox;

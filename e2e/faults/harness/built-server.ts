@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { findFreePort } from '../../harness/free-port.js';
 import {
-  findFreePort,
   SERVER_DIRECTORY,
   startServerProcess,
 } from '../../harness/server-process.js';

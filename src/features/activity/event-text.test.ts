@@ -111,7 +111,7 @@ it.each([
   ['revoked', 'Pass revoked'],
   ['suspended', 'Host suspended'],
   ['not_started', 'Too early'],
-  ['outside_schedule', 'Outside schedule'],
+  ['outside_schedule', 'Off hours'],
   ['reason_of_a_newer_server', 'Not valid'],
 ])('describeReason labels the pass denial %s as "%s"', (reason, label) => {
   const event = createEvent({ ...DENIAL, ...GUEST, reason });

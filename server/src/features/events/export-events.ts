@@ -44,7 +44,7 @@ const REASON_LABELS = new Map<string | null, string>(
     exhausted: 'Used up',
     expired: 'Expired',
     not_started: 'Too early',
-    outside_schedule: 'Outside schedule',
+    outside_schedule: 'Off hours',
     timed_out: 'No response',
     controller_error: 'Controller fault',
   } satisfies Record<DenialReason | 'timed_out' | 'controller_error', string>),

@@ -63,11 +63,10 @@ test('form', async ({ page, network }) => {
   await captureThemes(page, 'community/settings-saved');
 });
 
-test('form offline', async ({ page, network }) => {
+test('form offline', async ({ page, context }) => {
   await page.goto('/settings/community');
   await page.getByRole('textbox', { name: 'Maximum uses' }).fill('20');
-  await network.disconnect();
-  await page.getByRole('button', { name: 'Save changes', exact: true }).tap();
+  await context.setOffline(true);
   await expect(page.getByText(/Reconnect to make changes/)).toBeVisible();
   await captureThemes(page, 'community/settings-offline');
 });

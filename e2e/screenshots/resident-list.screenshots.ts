@@ -156,13 +156,12 @@ test('invite form', async ({ page, network }) => {
   await captureThemes(page, 'residents/invite-sent');
 });
 
-test('invite form offline', async ({ page, network }) => {
+test('invite form offline', async ({ page, context }) => {
   await page.getByRole('tab', { name: 'Residents' }).tap();
   await page.getByRole('button', { name: 'Invite', exact: true }).tap();
   await page.getByRole('textbox', { name: 'Email' }).fill('lee@example.org');
   await page.getByRole('textbox', { name: 'Unit' }).fill('27');
-  await network.disconnect();
-  await page.getByRole('button', { name: 'Send invite', exact: true }).tap();
+  await context.setOffline(true);
   await expect(page.getByText(/Reconnect to send this invite/)).toBeVisible();
   await captureThemes(page, 'residents/invite-offline');
 

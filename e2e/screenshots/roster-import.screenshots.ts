@@ -104,12 +104,11 @@ test('progress and result', async ({ page, network }) => {
   await captureThemes(page, 'residents/import-result');
 });
 
-test('offline', async ({ page, network }) => {
+test('offline', async ({ page, context }) => {
   await expect(
     page.getByRole('button', { name: 'Choose a file', exact: true }),
   ).toBeVisible();
-  await network.disconnect();
-  await chooseRoster(page, createRoster(MIXED_ROWS));
+  await context.setOffline(true);
   await expect(page.getByText(/Reconnect to import a roster/)).toBeVisible();
   await captureThemes(page, 'residents/import-offline');
 });

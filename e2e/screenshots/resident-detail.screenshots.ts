@@ -201,7 +201,9 @@ test('offline', async ({ page, network }) => {
   ).toBeVisible();
   await network.disconnect();
   await page.getByRole('tab', { name: 'Passes' }).tap();
-  await expect(page.getByText("You're offline", { exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: "You're offline" }),
+  ).toBeVisible();
   await page.getByRole('tab', { name: 'Details' }).tap();
   await expect(
     page.getByRole('button', { name: 'Suspend', exact: true }).last(),

@@ -127,6 +127,11 @@ test('editor and last manager', async ({ page }) => {
   await expect(page.getByText(/You'll lose access to residents/)).toBeVisible();
   await captureThemes(page, 'residents/member-edit-demotion');
 
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await captureThemes(page, 'residents/member-edit-unsaved');
+  await page.getByRole('button', { name: 'Keep editing' }).tap();
+
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
   await expect(
     page.getByText(/needs at least one active manager/),

@@ -76,7 +76,7 @@ export function useResendExpiredInvites(): Mutation<{ resentCount: number }> {
   });
 }
 
-export type ResidentUpdate = Mutation<
+type ResidentUpdate = Mutation<
   Resident,
   BodyOf<'/residents/{membershipId}', 'patch'>
 >;

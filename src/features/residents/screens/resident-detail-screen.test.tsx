@@ -95,6 +95,29 @@ describe('ResidentDetailScreen of a member', () => {
     expect(screen.getByLabelText('Unit')).toHaveDisplayValue('22');
   });
 
+  it('keeps an edit when the sheet is dismissed and Keep editing is pressed', async () => {
+    const { user, pressButton } = await renderDetail();
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Unit')).toHaveDisplayValue('23');
+  });
+
+  it('discards an edit when the sheet is dismissed and Discard is pressed', async () => {
+    const { user, pressButton } = await renderDetail();
+    await pressButton('Edit');
+    await user.paste(screen.getByLabelText('Unit'), '23');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await pressButton('Edit');
+    expect(screen.getByLabelText('Unit')).toHaveDisplayValue('22');
+  });
+
   it('keeps a concurrent role change when only the unit is edited', async () => {
     const resident = createResident({ role: 'manager' });
     const { user, pressButton } = await renderDetail(resident);

@@ -23,7 +23,7 @@ export function ResidentDetailScreen(): ReactElement {
 
   if (hasErrorCode(query.error, 'not_found', 'validation_failed')) {
     return (
-      <StackScreen>
+      <StackScreen title={t('role.resident')}>
         <ScreenScrollView>
           <EmptyState
             icon="person-outline"
@@ -42,7 +42,7 @@ export function ResidentDetailScreen(): ReactElement {
 
   if (!resident) {
     return (
-      <StackScreen>
+      <StackScreen title={t('role.resident')}>
         <ScreenScrollView>
           <QueryFallback query={query} skeleton={<ResidentSkeleton />} />
         </ScreenScrollView>

@@ -7,4 +7,5 @@ export {
   typography,
 } from './typography';
 export { useFontScale, useIsLargeText } from './use-font-scale';
+export { useIsNarrowWindow } from './use-is-narrow-window';
 export { createThemedStyles, useTheme } from './use-theme';

@@ -1,17 +1,13 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { IconTile, ListRow } from '../../../components';
 import { useMembership } from '../../../session';
-import { useIsLargeText } from '../../../theme';
+import { useIsLargeText, useIsNarrowWindow } from '../../../theme';
 import { formatDate, formatTime } from '../../../time';
 import { describeEventRow } from '../event-text';
 import { eventIcons, type GateEvent } from '../gate-event';
 import { useStartOfToday } from '../hooks/use-start-of-today';
-
-/** Below this window width, a time column leaves too little room for names. */
-const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 interface EventRowProps {
   event: GateEvent;
@@ -26,9 +22,9 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactElement {
   const router = useRouter();
   const { timezone } = useMembership().community;
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
-  const hasTimeColumn = width >= MIN_TIME_COLUMN_WINDOW_WIDTH && !isLargeText;
+  const hasTimeColumn = !isNarrowWindow && !isLargeText;
 
   const { title, subtitle } = describeEventRow(event);
   const timeText = formatTime(event.at, timezone);

@@ -13,6 +13,7 @@ import {
   TabScreen,
 } from '../../../components';
 import { useMembership } from '../../../session';
+import { useIsLargeText, useIsNarrowWindow } from '../../../theme';
 import {
   PASS_SEGMENTS,
   PassList,
@@ -32,19 +33,23 @@ export function PassListScreen(): ReactElement {
   const router = useRouter();
   const isOffline = useIsOffline();
   const isManager = useMembership().role === 'manager';
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const [segment, setSegment] = useState<PassSegment>('active');
   const [selectedScope, setSelectedScope] = useState<PassScope>('own');
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
 
   const scope = isManager ? selectedScope : 'own';
+  // The full title would wrap beside a manager's scope picker.
+  const hasShortTitle = isManager && (isLargeText || isNarrowWindow);
   const allPassesQuery = usePassList({ scope });
   const hasNoPasses = allPassesQuery.data?.length === 0;
   useRefetchPassListsOnFocus();
 
   return (
     <TabScreen
-      title={t('list.title')}
+      title={t(hasShortTitle ? 'list.shortTitle' : 'list.title')}
       actions={
         isManager && <ScopePicker scope={scope} onChange={setSelectedScope} />
       }

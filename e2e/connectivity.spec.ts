@@ -97,7 +97,7 @@ test('an offline sign-out reaches the server on reconnection', async ({
   await page.getByRole('button', { name: resident.name }).click();
   const reconnect = await network.disconnect();
   await confirmAction(page, 'Sign out');
-  await expect(page.getByText('Offline · Connect to sign in')).toBeVisible();
+  await expect(page.getByText('Offline · Reconnect to sign in')).toBeVisible();
   const responsePromise = page.waitForResponse('**/auth/sign-out');
 
   await reconnect();

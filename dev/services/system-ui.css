@@ -61,7 +61,7 @@
 
 .system-banner {
   position: fixed;
-  inset: 8px 8px auto;
+  inset: calc(env(safe-area-inset-top) + 8px) 8px auto;
   z-index: 10000;
   display: grid;
   max-width: 420px;

@@ -36,7 +36,7 @@ test('no invite', async ({ page, server, signIn, network }) => {
   await network.disconnect();
   await page.reload();
   await expect(
-    page.getByText('Offline · Connect to check again'),
+    page.getByText('Offline · Reconnect to check again'),
   ).toBeVisible();
   await captureThemes(page, 'membership/no-invite-offline');
 

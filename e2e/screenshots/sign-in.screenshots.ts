@@ -46,7 +46,7 @@ test('sign-in', async ({ page, network }) => {
 
   await network.disconnect();
   await page.reload();
-  await expect(page.getByText('Offline · Connect to sign in')).toBeVisible();
+  await expect(page.getByText('Offline · Reconnect to sign in')).toBeVisible();
   await captureThemes(page, 'sign-in/email-offline');
 });
 
@@ -149,6 +149,6 @@ test('name', async ({ page, signIn, network }) => {
 
   await network.disconnect();
   await page.reload();
-  await expect(page.getByText('Offline · Connect to continue')).toBeVisible();
+  await expect(page.getByText('Offline · Reconnect to continue')).toBeVisible();
   await captureThemes(page, 'sign-in/name-offline');
 });

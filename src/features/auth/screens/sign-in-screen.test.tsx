@@ -84,7 +84,7 @@ describe('sign-in while offline', () => {
   it('shows the offline banner', async () => {
     await renderOffline();
 
-    expect(screen.getByText('Offline · Connect to sign in')).toBeVisible();
+    expect(screen.getByText('Offline · Reconnect to sign in')).toBeVisible();
   });
 
   it('disables the hosted page, which could not load', async () => {

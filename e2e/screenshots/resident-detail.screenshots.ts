@@ -16,6 +16,8 @@ async function openResident(
 ): Promise<void> {
   await page.goto(`/residents?status=${status}`);
   await page.getByRole('searchbox').fill(name);
+  // The rows move when the search applies, which leaves a status with a count of 0.
+  await expect(page.getByRole('tab', { name: / 0$/ }).first()).toBeVisible();
   await page.getByRole('button', { name }).tap();
 }
 

@@ -5,7 +5,7 @@ import {
   createInvite,
   createResident,
 } from '../../../../dev/fake-api/residents';
-import { renderApp } from '../../../../test/render-app';
+import { advanceTime, renderApp } from '../../../../test/render-app';
 
 function createApi(
   residents = [
@@ -57,6 +57,29 @@ describe('ResidentListScreen', () => {
     );
 
     expect(await screen.findByText('Lee Chen')).toBeOnTheScreen();
+  });
+
+  it('keeps the rows visible while a search loads', async () => {
+    const api = createApi();
+    const { user } = await renderApp({ url: '/residents', api });
+    await screen.findByText('Sam Patel');
+    api.delayOperation('GET /residents', 5_000);
+
+    await user.type(screen.getByRole('searchbox'), 'Sam');
+    await advanceTime(1_000);
+
+    expect(screen.getByText('Sam Patel')).toBeOnTheScreen();
+  });
+
+  it('shows no rows of the previous status while another loads', async () => {
+    const api = createApi();
+    const { user } = await renderApp({ url: '/residents', api });
+    await screen.findByText('Sam Patel');
+    api.delayOperation('GET /residents', 5_000);
+
+    await user.press(screen.getByRole('tab', { name: 'Invited 2' }));
+
+    expect(screen.queryByText('Sam Patel')).not.toBeOnTheScreen();
   });
 
   it('suggests an import while the manager is the only member', async () => {

@@ -82,9 +82,12 @@ test('a list that was opened offline loads after reconnection', async ({
   network,
 }) => {
   await signIn(manager);
+  await expect(page.getByRole('tab', { name: 'Residents' })).toBeVisible();
   const reconnect = await network.disconnect();
   await page.getByRole('tab', { name: 'Residents' }).click();
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: "You're offline" }),
+  ).toBeVisible();
 
   await reconnect();
 
